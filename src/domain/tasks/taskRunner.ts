@@ -1,0 +1,37 @@
+/** Reports the completed fraction of a long task, from 0 to 1. */
+export type ProgressListener = (fraction: number) => void;
+
+export interface TaskOptions {
+  signal?: AbortSignal;
+  onProgress?: ProgressListener;
+}
+
+export class TaskCancelledError extends Error {
+  constructor() {
+    super('The task was cancelled through its AbortSignal');
+  }
+}
+
+/** Half of a 16 ms frame, which leaves the other half for rendering. */
+const TIME_SLICE_MS = 8;
+
+export interface TaskRunner {
+  /** Cheap enough for every iteration: `if (runner.isYieldDue()) await runner.yieldNow(0.5)`. */
+  isYieldDue(): boolean;
+  /** Reports `fraction`, lets the event loop run, and throws `TaskCancelledError` if aborted. */
+  yieldNow(fraction?: number): Promise<void>;
+}
+
+/** Splits long work into time slices, so that the screen stays responsive and Cancel works. */
+export function createTaskRunner({ signal, onProgress }: TaskOptions = {}): TaskRunner {
+  let sliceStartTime = performance.now();
+  return {
+    isYieldDue: () => performance.now() - sliceStartTime >= TIME_SLICE_MS,
+    async yieldNow(fraction) {
+      if (fraction !== undefined) onProgress?.(fraction);
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      if (signal?.aborted) throw new TaskCancelledError();
+      sliceStartTime = performance.now();
+    },
+  };
+}

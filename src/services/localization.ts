@@ -1,0 +1,5 @@
+import type { LocalePreferences } from '../domain/formatting/localePreferences';
+
+export interface Localization {
+  getPreferences(): LocalePreferences;
+}

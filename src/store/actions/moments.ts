@@ -1,0 +1,60 @@
+import { getMoments } from '../../domain/data/appData';
+import { putMoments, removeMoment } from '../../domain/data/mutations';
+import type { Moment, MomentFields } from '../../domain/moments/moment';
+import { applyChange, applyUndoableChange, getTimestamp } from '../changes';
+import type { Store } from '../store';
+import { showToast } from '../toasts';
+import { describePeople } from './people';
+
+/** Returns one new moment per person, without adding them to the store. */
+export function createMoments(
+  store: Store,
+  personIds: readonly string[],
+  fields: MomentFields,
+): Moment[] {
+  const now = getTimestamp(store);
+  return personIds
+    .filter((personId) => store.state.data.people.has(personId))
+    .map((personId) => ({
+      id: store.services.idGenerator.createId(),
+      personId,
+      ...fields,
+      createdAt: now,
+      updatedAt: now,
+    }));
+}
+
+/** Adds a separate moment to the timeline of each person, with an Undo toast. */
+export function addMoments(
+  store: Store,
+  personIds: readonly string[],
+  fields: MomentFields,
+  undoMessage: string,
+): void {
+  const moments = createMoments(store, personIds, fields);
+  applyUndoableChange(store, putMoments(store.state.data, moments), undoMessage);
+  store.services.haptics.playFeedback('success');
+}
+
+export function updateMoment(store: Store, moment: Moment, fields: MomentFields): void {
+  const updatedMoment = { ...moment, ...fields, updatedAt: getTimestamp(store) };
+  applyChange(store, putMoments(store.state.data, [updatedMoment]));
+}
+
+export function deleteMoment(store: Store, moment: Moment): void {
+  applyUndoableChange(store, removeMoment(store.state.data, moment), 'Moment deleted');
+}
+
+/** "Talked today": adds a Contact moment, at most once per person and day. */
+export function recordContact(store: Store, personId: string): void {
+  const { data, today } = store.state;
+  const isRecorded = getMoments(data, personId).some(
+    ({ kind, date }) => kind === 'Contact' && date === today,
+  );
+  if (isRecorded) {
+    showToast(store, 'Already noted for today');
+    return;
+  }
+  const fields: MomentFields = { kind: 'Contact', date: today, title: 'Talked', note: null };
+  addMoments(store, [personId], fields, `Talked to ${describePeople(store, [personId])} today`);
+}

@@ -1,0 +1,54 @@
+import { putPeople, removePeople } from '../../domain/data/mutations';
+import { formatPersonCount } from '../../domain/formatting/formatCount';
+import { createPerson, type Person, type PersonFields } from '../../domain/people/person';
+import { applyChange, applyUndoableChange, getTimestamp } from '../changes';
+import type { Store } from '../store';
+
+export function addPerson(store: Store, fields: Partial<PersonFields>): Person {
+  const person = createPerson(store.services.idGenerator.createId(), fields, getTimestamp(store));
+  applyChange(store, putPeople(store.state.data, [person]));
+  return person;
+}
+
+/** Merges the result of `getFields` into each person. With `undoMessage`, shows an Undo toast. */
+export function updatePeople(
+  store: Store,
+  personIds: readonly string[],
+  getFields: (person: Person) => Partial<PersonFields>,
+  undoMessage?: string,
+): void {
+  const updatedAt = getTimestamp(store);
+  const people = findPeople(store, personIds).map((person) => ({
+    ...person,
+    ...getFields(person),
+    updatedAt,
+  }));
+  const data = putPeople(store.state.data, people);
+  if (undoMessage) applyUndoableChange(store, data, undoMessage);
+  else applyChange(store, data);
+}
+
+export function deletePeople(store: Store, personIds: readonly string[]): void {
+  const message = `${describePeople(store, personIds)} deleted`;
+  applyUndoableChange(store, removePeople(store.state.data, personIds), message);
+}
+
+export function setPeopleArchived(
+  store: Store,
+  personIds: readonly string[],
+  isArchived: boolean,
+): void {
+  const message = `${describePeople(store, personIds)} ${isArchived ? 'archived' : 'unarchived'}`;
+  updatePeople(store, personIds, () => ({ isArchived }), message);
+}
+
+/** Returns the name of a single person, or a count such as "3 people". */
+export function describePeople(store: Store, personIds: readonly string[]): string {
+  const person = personIds.length === 1 ? findPeople(store, personIds)[0] : undefined;
+  return person?.name ?? formatPersonCount(personIds.length);
+}
+
+function findPeople(store: Store, personIds: readonly string[]): Person[] {
+  const { people } = store.state.data;
+  return personIds.flatMap((personId) => people.get(personId) ?? []);
+}

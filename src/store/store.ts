@@ -1,0 +1,31 @@
+import type { AppData } from '../domain/data/appData';
+import type { DataChange } from '../domain/data/revertChange';
+import type { CalendarDate } from '../domain/dates/calendarDate';
+import type { DeviceState } from '../domain/settings/deviceState';
+import type { Services } from '../services/services';
+
+export interface Toast {
+  readonly id: string;
+  readonly message: string;
+  /** The change that the toast's Undo button reverts, or `null` for a toast without one. */
+  readonly change: DataChange | null;
+}
+
+/** Every object value is immutable and wrapped in valtio's `ref()`: replace it, never mutate it. */
+export interface StoreState {
+  /** Nothing is written or cleaned up unless this is `ready`. */
+  loadStatus: 'loading' | 'ready' | 'failed';
+  data: AppData;
+  deviceState: DeviceState;
+  /** `true` from a failed write until a write succeeds. */
+  hasWriteFailed: boolean;
+  today: CalendarDate;
+  timeZone: string;
+  /** Oldest first. */
+  toasts: readonly Toast[];
+}
+
+export interface Store {
+  readonly state: StoreState;
+  readonly services: Services;
+}

@@ -1,0 +1,11 @@
+// The published Jest setup of each library with native code. No module of this app is mocked.
+require('@shopify/flash-list/jestSetup');
+require('react-native-reanimated').setUpTests();
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);

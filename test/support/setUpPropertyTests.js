@@ -1,0 +1,4 @@
+const fc = require('fast-check');
+
+// A fixed seed makes every property test reproducible.
+fc.configureGlobal({ seed: 20270111 });
