@@ -1,0 +1,118 @@
+import { MAX_CIRCLE_NAME_LENGTH } from '../circles/circle';
+import {
+  MAX_MOMENT_NOTE_LENGTH,
+  MAX_MOMENT_TITLE_LENGTH,
+  type MomentFields,
+} from '../moments/moment';
+import type { LabeledValue } from '../people/person';
+import { PERSON_LIMITS as LIMITS } from '../people/personLimits';
+import type { ImportedContact } from './importedContact';
+import type { ValueLimiter } from './valueLimiter';
+
+interface ListRule {
+  itemLabel: string;
+  pluralLabel: string;
+  maxLength: number;
+  maxCount: number;
+}
+
+interface LabeledListRule extends ListRule {
+  /** Items with equal keys are duplicates. */
+  getKey(item: LabeledValue): string;
+}
+
+const PHONE_PUNCTUATION_PATTERN = /[\s().\-/]/g;
+
+export const PHONE_RULE: LabeledListRule = {
+  itemLabel: 'A phone number',
+  pluralLabel: 'phone numbers',
+  maxLength: LIMITS.phoneLength,
+  maxCount: LIMITS.phoneCount,
+  getKey: ({ value }) => value.replace(PHONE_PUNCTUATION_PATTERN, '') || value,
+};
+
+export const EMAIL_RULE: LabeledListRule = {
+  itemLabel: 'An email address',
+  pluralLabel: 'email addresses',
+  maxLength: LIMITS.emailLength,
+  maxCount: LIMITS.emailCount,
+  getKey: ({ value }) => value.toLowerCase(),
+};
+
+export const SIZE_RULE: LabeledListRule = {
+  itemLabel: 'A size',
+  pluralLabel: 'sizes',
+  maxLength: LIMITS.sizeValueLength,
+  maxCount: LIMITS.sizeCount,
+  getKey: ({ label, value }) => value && `${label}\n${value}`,
+};
+
+export const CIRCLE_RULE: ListRule = {
+  itemLabel: 'A circle’s name',
+  pluralLabel: 'circles',
+  maxLength: MAX_CIRCLE_NAME_LENGTH,
+  maxCount: LIMITS.circleCount,
+};
+
+export const INTEREST_RULE: ListRule = {
+  itemLabel: 'An interest',
+  pluralLabel: 'interests',
+  maxLength: LIMITS.interestLength,
+  maxCount: LIMITS.interestCount,
+};
+
+export const GIFT_IDEA_RULE: ListRule = {
+  itemLabel: 'A gift idea',
+  pluralLabel: 'gift ideas',
+  maxLength: LIMITS.giftIdeaLength,
+  maxCount: LIMITS.giftIdeaCount,
+};
+
+export function normalizeTextList(
+  texts: readonly string[] | undefined,
+  { itemLabel, pluralLabel, maxLength, maxCount }: ListRule,
+  limiter: ValueLimiter,
+): string[] {
+  if (!texts?.length) return [];
+  const lines = texts.map((text) => limiter.limitLine(text, maxLength, itemLabel));
+  return limiter.limitList(lines, (line) => line.toLowerCase(), maxCount, pluralLabel);
+}
+
+export function normalizeLabeledList(
+  items: readonly LabeledValue[] | undefined,
+  { itemLabel, pluralLabel, maxLength, maxCount, getKey }: LabeledListRule,
+  limiter: ValueLimiter,
+): LabeledValue[] {
+  if (!items?.length) return [];
+  const limitedItems = items.map(({ label, value }) => ({
+    label: limiter.limitLine(label, LIMITS.labelLength, 'A label'),
+    value: limiter.limitLine(value, maxLength, itemLabel),
+  }));
+  return limiter.limitList(limitedItems, getKey, maxCount, pluralLabel);
+}
+
+export function normalizeFollowUps(
+  followUps: ImportedContact['followUps'] | undefined,
+  limiter: ValueLimiter,
+): ImportedContact['followUps'] {
+  if (!followUps?.length) return [];
+  return limiter.limitList(
+    followUps.map(({ text, dueDate }) => ({
+      text: limiter.limitLine(text, LIMITS.followUpLength, 'A follow-up'),
+      dueDate,
+    })),
+    ({ text, dueDate }) => text && `${dueDate} ${text}`,
+    LIMITS.followUpCount,
+    'follow-ups',
+  );
+}
+
+export function normalizeMoment(moment: MomentFields, limiter: ValueLimiter): MomentFields {
+  const { date, kind, title, note } = moment;
+  return {
+    date,
+    kind,
+    title: limiter.limitLine(title, MAX_MOMENT_TITLE_LENGTH, `A title from ${date}`) || kind,
+    note: limiter.limitText(note, MAX_MOMENT_NOTE_LENGTH, `A note from ${date}`) || null,
+  };
+}
