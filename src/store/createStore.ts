@@ -4,6 +4,7 @@ import { EMPTY_APP_DATA } from '../domain/data/appData';
 import { toCalendarDate } from '../domain/dates/calendarDate';
 import { DEFAULT_DEVICE_STATE } from '../domain/settings/deviceState';
 import type { Services } from '../services/services';
+import { createPersistenceState } from './persistence/persistenceState';
 import type { Store, StoreState } from './store';
 
 export function createStore(services: Services): Store {
@@ -16,5 +17,5 @@ export function createStore(services: Services): Store {
     timeZone: services.clock.getTimeZone(),
     toasts: ref([]),
   });
-  return { state, services };
+  return { state, services, persistence: createPersistenceState() };
 }

@@ -3,6 +3,7 @@ import type { DataChange } from '../domain/data/revertChange';
 import type { CalendarDate } from '../domain/dates/calendarDate';
 import type { DeviceState } from '../domain/settings/deviceState';
 import type { Services } from '../services/services';
+import type { PersistenceState } from './persistence/persistenceState';
 
 export interface Toast {
   readonly id: string;
@@ -11,10 +12,17 @@ export interface Toast {
   readonly change: DataChange | null;
 }
 
+/**
+ * - `failed`: the stored data could not be read completely.
+ * - `missing`: the storage is empty, but snapshots show that it once held data.
+ * - `newerVersion`: a later release of the app wrote the stored data.
+ */
+export type LoadStatus = 'loading' | 'ready' | 'failed' | 'missing' | 'newerVersion';
+
 /** Every object value is immutable and wrapped in valtio's `ref()`: replace it, never mutate it. */
 export interface StoreState {
   /** Nothing is written or cleaned up unless this is `ready`. */
-  loadStatus: 'loading' | 'ready' | 'failed';
+  loadStatus: LoadStatus;
   data: AppData;
   deviceState: DeviceState;
   /** `true` from a failed write until a write succeeds. */
@@ -28,4 +36,5 @@ export interface StoreState {
 export interface Store {
   readonly state: StoreState;
   readonly services: Services;
+  readonly persistence: PersistenceState;
 }
