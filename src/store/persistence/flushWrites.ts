@@ -21,7 +21,7 @@ export function flushWrites(store: Store): Promise<boolean> {
   });
 }
 
-export function isStatePersisted(store: Store): boolean {
+function isStatePersisted(store: Store): boolean {
   const { committedState } = store.persistence;
   return committedState !== null && isSameStoredState(committedState, getCurrentState(store));
 }

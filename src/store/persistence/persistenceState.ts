@@ -31,3 +31,11 @@ export function createPersistenceState(): PersistenceState {
     photoCleanupCandidates: new Set(),
   };
 }
+
+/** The next write stores the new value. */
+export function updatePendingWork(
+  persistence: PersistenceState,
+  fields: Partial<PendingWork>,
+): void {
+  persistence.pendingWork = { ...persistence.pendingWork, ...fields };
+}

@@ -1,17 +1,42 @@
 import { subscribe } from 'valtio';
 
+import { trackReleasedPhotos } from '../photos/cleanUpPhotos';
+import { createSnapshotScheduler } from '../snapshots/createSnapshotScheduler';
 import type { Store } from '../store';
+import { cleanUpFiles } from './cleanUpFiles';
 import { flushWrites } from './flushWrites';
 import { loadData } from './loadData';
+import { updatePendingWork } from './persistenceState';
 
-/** Loads the data, then persists every change. Returns a stop function. */
+/**
+ * Loads the data, then persists every change, writes daily snapshots and cleans up files.
+ * Returns a stop function.
+ */
 export function startPersistence(store: Store): () => void {
-  const { state } = store;
-  let { data, deviceState } = state;
+  const { state, persistence } = store;
+  const snapshotScheduler = createSnapshotScheduler(store);
+  let observedState = { ...state };
+
+  function handleStateChange(): void {
+    const previousState = observedState;
+    observedState = { ...state };
+    if (state.loadStatus !== 'ready') return;
+
+    const hasDataChanged = state.data !== previousState.data;
+    if (hasDataChanged) {
+      trackReleasedPhotos(store, { before: previousState.data, after: state.data });
+      updatePendingWork(persistence, { snapshotDueDate: state.today });
+    }
+    if (hasDataChanged || state.deviceState !== previousState.deviceState) void flushWrites(store);
+    snapshotScheduler.scheduleSnapshot();
+    void cleanUpFiles(store);
+  }
+
+  // Synchronous notification tells loaded data, which is set before `ready`, from a change.
+  const unsubscribe = subscribe(state, handleStateChange, true);
   void loadData(store);
-  return subscribe(state, () => {
-    if (state.data === data && state.deviceState === deviceState) return;
-    ({ data, deviceState } = state);
-    void flushWrites(store);
-  });
+  return () => {
+    unsubscribe();
+    snapshotScheduler.stop();
+  };
 }
