@@ -1,0 +1,8 @@
+import type { Services } from '../services/services';
+import { createExpoSdkServices } from './createExpoSdkServices';
+import { createDeviceNotificationScheduler } from './notifications/createDeviceNotificationScheduler';
+
+/** Call it once, outside React: a notification event can start the app without rendering it. */
+export function createDeviceServices(): Services {
+  return { ...createExpoSdkServices(), notificationScheduler: createDeviceNotificationScheduler() };
+}
