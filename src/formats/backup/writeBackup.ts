@@ -1,0 +1,68 @@
+import type { AppRecords } from '../../domain/data/appData';
+import type { Timestamp } from '../../domain/dates/calendarDate';
+import type { Person } from '../../domain/people/person';
+import { SCHEMA_VERSION } from '../../domain/settings/settings';
+import type { TaskRunner } from '../../domain/tasks/taskRunner';
+import { BACKUP_FORMAT, COLLECTION_NAMES } from './backupFormat';
+
+/** Text is buffered up to this length, because each write is a native call. */
+const CHUNK_LENGTH = 64 * 1024;
+/** For progress, one photo takes about as long as this many records. */
+const PHOTO_WEIGHT = 100;
+
+export interface BackupWriterIo {
+  readPhotoBase64(fileName: string): Promise<string>;
+  writeBytes(bytes: Uint8Array): Promise<void>;
+}
+
+/** Writes one record per line, and holds at most one photo in memory. */
+export async function writeBackup(
+  records: AppRecords,
+  exportedAt: Timestamp,
+  io: BackupWriterIo,
+  runner: TaskRunner,
+): Promise<void> {
+  const encoder = new TextEncoder();
+  const totalWeight = getTotalWeight(records);
+  let writtenWeight = 0;
+  let text = openObject({
+    format: BACKUP_FORMAT,
+    schemaVersion: SCHEMA_VERSION,
+    exportedAt,
+    settings: records.settings,
+  });
+
+  for (const collectionName of COLLECTION_NAMES) {
+    text += `,\n"${collectionName}":[`;
+    let separator = '\n';
+    for (const record of records[collectionName]) {
+      const isPerson = 'photoUri' in record;
+      text += separator + (isPerson ? await serializePerson(record, io) : JSON.stringify(record));
+      separator = ',\n';
+      writtenWeight += isPerson && record.photoUri !== null ? 1 + PHOTO_WEIGHT : 1;
+      if (text.length >= CHUNK_LENGTH) {
+        await io.writeBytes(encoder.encode(text));
+        text = '';
+      }
+      if (runner.isYieldDue()) await runner.yieldNow(writtenWeight / totalWeight);
+    }
+    text += '\n]';
+  }
+  await io.writeBytes(encoder.encode(`${text}}\n`));
+}
+
+function getTotalWeight(records: AppRecords): number {
+  const photoCount = records.people.filter(({ photoUri }) => photoUri !== null).length;
+  const recordCount = COLLECTION_NAMES.reduce((count, name) => count + records[name].length, 0);
+  return recordCount + photoCount * PHOTO_WEIGHT;
+}
+
+async function serializePerson(person: Person, io: BackupWriterIo): Promise<string> {
+  const photoData = person.photoUri === null ? null : await io.readPhotoBase64(person.photoUri);
+  return JSON.stringify({ ...person, photoData });
+}
+
+/** Returns the JSON of `fields` without its closing brace. */
+function openObject(fields: object): string {
+  return JSON.stringify(fields).slice(0, -1);
+}

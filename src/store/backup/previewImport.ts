@@ -1,0 +1,21 @@
+import { countRecordChanges, type RecordChanges } from '../../domain/backup/countRecordChanges';
+import { getImportedRecords, type ImportMode } from '../../domain/backup/importMode';
+import { toAppRecords } from '../../domain/data/appData';
+import { createTaskRunner, type TaskOptions } from '../../domain/tasks/taskRunner';
+import type { Store } from '../store';
+import type { StagedBackup } from './stageBackup';
+
+export type ImportPreview = Record<ImportMode, RecordChanges>;
+
+/** Counts what each mode would add, update and remove. */
+export async function previewImport(
+  store: Store,
+  backup: StagedBackup,
+  options: TaskOptions = {},
+): Promise<ImportPreview> {
+  const runner = createTaskRunner(options);
+  const local = toAppRecords(store.state.data);
+  const countChanges = (mode: ImportMode): Promise<RecordChanges> =>
+    countRecordChanges(local, getImportedRecords(local, backup.records, mode), runner);
+  return { merge: await countChanges('merge'), replace: await countChanges('replace') };
+}
