@@ -1,8 +1,15 @@
-import { type City, getUnambiguousName, listCities } from './cities';
+import { type City, getUnambiguousName } from './cities';
 import { findCountry } from './countries';
 import { type CountryGroup, isNamedGroup } from './groupPeopleByLocation';
-import { type Country, loadCountries } from './locationDataset';
+import type { Country } from './locationDataset';
 import { resolveLocation } from './resolveLocation';
+import {
+  getMatchedName,
+  hasPrefix,
+  hasWordPrefix,
+  searchCities,
+  searchCountries,
+} from './searchDataset';
 import { toLocationKey } from './toLocationKey';
 
 export interface CountrySuggestion {
@@ -36,7 +43,7 @@ export function suggestCountries(
       ({ name, country }) =>
         hasWordPrefix(toLocationKey(name), queryKey) || hasPrefix(country?.keys, queryKey),
     );
-  const datasetCountries = (queryKey === '' ? [] : searchCountries(query)).map((country) => ({
+  const datasetCountries = searchCountries(query).map((country) => ({
     key: country.code,
     name: getCountrySpelling(country, groups),
     country,
@@ -66,10 +73,9 @@ export function suggestCities(
   const isCountryUnknown = countryKey !== '' && country === null;
   if (queryKey.length < MIN_DATASET_QUERY_LENGTH || isCountryUnknown) return ownCities;
 
-  const datasetCities = searchCities(queryKey, country).map((city) => {
-    const matchedName = city.names[city.keys.findIndex((key) => key.startsWith(queryKey))];
-    return createCitySuggestion(city, groups, matchedName);
-  });
+  const datasetCities = searchCities(query, country)
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .map((city) => createCitySuggestion(city, groups, getMatchedName(city, query)));
   return takeDistinct([...ownCities, ...datasetCities]);
 }
 
@@ -104,41 +110,8 @@ function suggestOwnCities(queryKey: string, groups: readonly CountryGroup[]): Ci
     }));
 }
 
-/** Ranks an exact name or code first, then English names, then names in other languages. */
-function searchCountries(query: string): Country[] {
-  const queryKey = toLocationKey(query);
-  const exactMatch = findCountry(query);
-  const countries = loadCountries();
-  return [
-    ...(exactMatch ? [exactMatch] : []),
-    ...countries.filter(({ keys }) => keys[0]?.startsWith(queryKey)),
-    ...countries.filter(({ keys }) => hasWordPrefix(keys[0] ?? '', queryKey)),
-    ...countries.filter(({ keys }) => hasPrefix(keys, queryKey)),
-  ];
-}
-
-/** Ranks an exact name first, then by population. */
-function searchCities(queryKey: string, country: Country | null): City[] {
-  return listCities(country?.code ?? null)
-    .filter(({ keys }) => hasPrefix(keys, queryKey))
-    .sort(
-      (first, second) =>
-        Number(second.keys.includes(queryKey)) - Number(first.keys.includes(queryKey)) ||
-        second.populationInThousands - first.populationInThousands,
-    )
-    .slice(0, MAX_SUGGESTION_COUNT);
-}
-
 function getCountrySpelling(country: Country, groups: readonly CountryGroup[]): string {
   return groups.find(({ key }) => key === country.code)?.name ?? country.name;
-}
-
-function hasPrefix(keys: readonly string[] | undefined, prefix: string): boolean {
-  return keys !== undefined && keys.some((key) => key.startsWith(prefix));
-}
-
-function hasWordPrefix(key: string, prefix: string): boolean {
-  return key.startsWith(prefix) || key.includes(` ${prefix}`);
 }
 
 /** Keeps the first suggestion for each key, up to `MAX_SUGGESTION_COUNT`. */
