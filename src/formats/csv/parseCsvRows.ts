@@ -1,0 +1,87 @@
+import Papa from 'papaparse';
+
+export interface CsvRow {
+  /** Counted from 1 and including blank rows, as in a spreadsheet. */
+  number: number;
+  cells: string[];
+  /** The row has an unbalanced quotation mark, so it was split at every delimiter instead. */
+  isMalformed: boolean;
+}
+
+const BATCH_LENGTH = 16 * 1024;
+/** A quoted cell that is still open after this many characters is taken as malformed. */
+const MAX_ROW_LENGTH = 256 * 1024;
+const ENCLOSING_QUOTES_PATTERN = /^"([^"]*)"$/;
+
+/**
+ * Yields the non-blank rows of `text` in short batches. papaparse reads everything after an
+ * unbalanced quotation mark as one cell, so parsing restarts on the line after such a row.
+ */
+export function* parseCsvRows(
+  text: string,
+  delimiter: string,
+): Generator<{ rows: CsvRow[]; progress: number }> {
+  let startIndex = 0;
+  let rowNumber = 0;
+  while (startIndex < text.length) {
+    let batch = parseBatch(text, startIndex, BATCH_LENGTH, delimiter);
+    if (batch.records.length === 0)
+      batch = parseBatch(text, startIndex, MAX_ROW_LENGTH, delimiter, 1);
+    const isMalformed = batch.records.length === 0;
+    if (isMalformed) batch = splitLine(text, startIndex, delimiter);
+
+    const rows = batch.records
+      .map((cells, index) => ({ number: rowNumber + index + 1, cells, isMalformed }))
+      .filter(({ cells }) => cells.some((cell) => cell.trim() !== ''));
+    rowNumber += batch.records.length;
+    startIndex = batch.endIndex;
+    yield { rows, progress: Math.min(1, startIndex / text.length) };
+  }
+}
+
+interface Batch {
+  records: string[][];
+  /** The index at which the next record starts. */
+  endIndex: number;
+}
+
+/** Parses about `length` characters, and stops before the first record with a quoting error. */
+function parseBatch(
+  text: string,
+  startIndex: number,
+  length: number,
+  delimiter: string,
+  maxRecordCount = Infinity,
+): Batch {
+  const input = text.slice(startIndex, findLineEnd(text, startIndex + length) + 1);
+  const batch: Batch = { records: [], endIndex: startIndex };
+  Papa.parse<string[]>(input, {
+    delimiter,
+    newline: '\n',
+    step({ data, errors, meta }, parser) {
+      // papaparse reports one empty record after the final line break.
+      const isPastEnd = batch.endIndex === startIndex + input.length;
+      if (errors.length > 0 || isPastEnd || batch.records.length === maxRecordCount) {
+        parser.abort();
+        return;
+      }
+      batch.records.push(data);
+      batch.endIndex = startIndex + meta.cursor;
+    },
+  });
+  return batch;
+}
+
+function splitLine(text: string, startIndex: number, delimiter: string): Batch {
+  const lineEndIndex = findLineEnd(text, startIndex);
+  const cells = text.slice(startIndex, lineEndIndex).split(delimiter);
+  return {
+    records: [cells.map((cell) => cell.replace(ENCLOSING_QUOTES_PATTERN, '$1'))],
+    endIndex: lineEndIndex + 1,
+  };
+}
+
+function findLineEnd(text: string, fromIndex: number): number {
+  const index = text.indexOf('\n', fromIndex);
+  return index === -1 ? text.length : index;
+}

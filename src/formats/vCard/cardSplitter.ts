@@ -1,0 +1,103 @@
+import ICAL from 'ical.js';
+
+/** One property, unfolded. `name` is in lower case, without its group. */
+export interface ContentLine {
+  name: string;
+  text: string;
+}
+
+export interface RawCard {
+  lines: ContentLine[];
+  /** `false` when the card has no `END:VCARD`. */
+  isComplete: boolean;
+}
+
+const PROPERTY_NAME_PATTERN = /^(?:[\w-]+\.)?([\w-]+)[;:]/;
+const QUOTED_PRINTABLE_HEADER_PATTERN = /^[^:]*QUOTED-PRINTABLE[^:]*:/i;
+const BEGIN_PATTERN = /BEGIN:\s*VCARD\s*$/i;
+const END_PATTERN = /^END:\s*VCARD/i;
+
+function isPropertyName(name: string): boolean {
+  const { vcard, vcard3 } = ICAL.design;
+  return (
+    name.startsWith('x-') ||
+    name in vcard.property ||
+    name in vcard3.property ||
+    name === 'deathdate'
+  );
+}
+
+/**
+ * Cuts text into cards of unfolded lines. It also joins what ical.js rejects: the soft line breaks
+ * of quoted-printable values, and line breaks that the writer failed to escape.
+ */
+export class CardSplitter {
+  private cards: RawCard[] = [];
+  /** `null` between cards. */
+  private lines: ContentLine[] | null = null;
+  private lastLine: ContentLine | null = null;
+  private partialLine = '';
+  private hasSoftLineBreak = false;
+  private isInAgentCard = false;
+
+  /** Returns the cards that `text` completes. */
+  write(text: string): RawCard[] {
+    const lines = text.split('\n');
+    lines[0] = this.partialLine + lines[0];
+    this.partialLine = lines.pop() ?? '';
+    for (const line of lines) this.addLine(line);
+    return this.cards.splice(0);
+  }
+
+  /** Returns the remaining cards. */
+  end(): RawCard[] {
+    this.addLine(this.partialLine);
+    this.closeCard(false);
+    return this.cards.splice(0);
+  }
+
+  private addLine(text: string): void {
+    const { lines, lastLine } = this;
+    if (!lines) {
+      if (BEGIN_PATTERN.test(text)) this.lines = [];
+    } else if (this.isInAgentCard) {
+      this.isInAgentCard = !END_PATTERN.test(text);
+    } else if (lastLine && this.hasSoftLineBreak && !END_PATTERN.test(text)) {
+      this.hasSoftLineBreak = text.endsWith('=');
+      lastLine.text += this.hasSoftLineBreak ? text.slice(0, -1) : text;
+    } else if (lastLine && (text[0] === ' ' || text[0] === '\t')) {
+      lastLine.text += text.slice(1);
+    } else {
+      this.addUnfoldedLine(text, lines);
+    }
+  }
+
+  private addUnfoldedLine(text: string, lines: ContentLine[]): void {
+    const { lastLine } = this;
+    const name = PROPERTY_NAME_PATTERN.exec(text)?.[1]?.toLowerCase();
+    if (name === 'end' && END_PATTERN.test(text)) {
+      this.closeCard(true);
+      // Files joined without a line break have END and BEGIN on one line.
+      this.addLine(text);
+    } else if (name === 'begin' && BEGIN_PATTERN.test(text)) {
+      // vCard 2.1 nests the card of a person's assistant after an empty AGENT.
+      this.isInAgentCard = lastLine?.name === 'agent' && lastLine.text.endsWith(':');
+      if (this.isInAgentCard) return;
+      this.closeCard(false);
+      this.lines = [];
+    } else if (name === undefined || (lastLine?.name === 'note' && !isPropertyName(name))) {
+      if (lastLine && (text !== '' || lastLine.name === 'note')) lastLine.text += `\n${text}`;
+    } else {
+      this.hasSoftLineBreak = text.endsWith('=') && QUOTED_PRINTABLE_HEADER_PATTERN.test(text);
+      this.lastLine = { name, text: this.hasSoftLineBreak ? text.slice(0, -1) : text };
+      lines.push(this.lastLine);
+    }
+  }
+
+  private closeCard(isComplete: boolean): void {
+    if (this.lines) this.cards.push({ lines: this.lines, isComplete });
+    this.lines = null;
+    this.lastLine = null;
+    this.hasSoftLineBreak = false;
+  }
+}

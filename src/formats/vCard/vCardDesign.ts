@@ -1,0 +1,50 @@
+import type ICAL from 'ical.js';
+
+type DesignSet = typeof ICAL.design.vcard;
+
+/**
+ * ical.js takes any separator after a backslash as escaped, even when that backslash is itself
+ * escaped. So `\\` is replaced by this character before parsing, and restored afterwards.
+ */
+export const ESCAPED_BACKSLASH_MARKER = '\u0000';
+
+const ESCAPE_SEQUENCE_PATTERN = /\\[nN,;:"]|\u0000/g;
+const RESERVED_CHARACTER_PATTERN = /[\\,;\n]/g;
+
+function unescapeSequence(sequence: string): string {
+  if (sequence === ESCAPED_BACKSLASH_MARKER) return '\\';
+  return sequence === '\\n' || sequence === '\\N' ? '\n' : sequence.charAt(1);
+}
+
+const TEXT_TYPE = {
+  fromICAL: (value: string): string => value.replace(ESCAPE_SEQUENCE_PATTERN, unescapeSequence),
+  toICAL: (value: string): string =>
+    value.replace(RESERVED_CHARACTER_PATTERN, (character) =>
+      character === '\n' ? '\\n' : `\\${character}`,
+    ),
+};
+
+/** ical.js gives this type to a property that declares none. */
+export const DEFAULT_VALUE_TYPE = 'unknown';
+
+const STRUCTURED = { defaultType: DEFAULT_VALUE_TYPE, structuredValue: ';' };
+const LIST = { defaultType: DEFAULT_VALUE_TYPE, multiValue: ',' };
+
+/**
+ * Tells ical.js to treat every value as text, in all vCard versions. Its own designs rewrite dates
+ * by character position, which garbles any date that is not in the form of the card's version.
+ */
+export const VCARD_DESIGN: DesignSet = {
+  propertyGroups: true,
+  param: { type: { multiValue: ',' } },
+  value: { [DEFAULT_VALUE_TYPE]: TEXT_TYPE, text: TEXT_TYPE, uri: TEXT_TYPE },
+  property: {
+    n: STRUCTURED,
+    adr: STRUCTURED,
+    org: STRUCTURED,
+    categories: LIST,
+    nickname: LIST,
+    'x-android-custom': STRUCTURED,
+    'x-keeper-size': STRUCTURED,
+  },
+};
