@@ -25,6 +25,8 @@ export async function writeSnapshot(
 
   const [newestSnapshot] = await readSnapshots(fileStorage);
   const id = (newestSnapshot?.id ?? 0) + 1;
+  // An earlier, failed attempt may have left a summary with this id.
+  await fileStorage.deleteFile(getSummaryFile(id));
   try {
     const snapshot: Snapshot = {
       id,
