@@ -9,3 +9,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// Undo timeouts and animations advance through `advanceTime` and Testing Library's waits.
+jest.useFakeTimers();
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });

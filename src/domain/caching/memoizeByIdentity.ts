@@ -1,0 +1,14 @@
+/** Caches the result for each immutable `key`, for as long as that key is referenced elsewhere. */
+export function memoizeByIdentity<Key extends object, Value extends object | string>(
+  computeValue: (key: Key) => Value,
+): (key: Key) => Value {
+  const cache = new WeakMap<Key, Value>();
+  return (key) => {
+    let value = cache.get(key);
+    if (value === undefined) {
+      value = computeValue(key);
+      cache.set(key, value);
+    }
+    return value;
+  };
+}

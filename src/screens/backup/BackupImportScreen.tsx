@@ -1,0 +1,6 @@
+// STUB
+import type { ScreenProps } from '../routes';
+
+export function BackupImportScreen(_props: ScreenProps<'BackupImport'>): null {
+  return null;
+}

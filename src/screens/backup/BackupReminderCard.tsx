@@ -1,0 +1,6 @@
+// STUB
+
+/** Mounted by Today. */
+export function BackupReminderCard(): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+// STUB
+import type { ScreenProps } from '../routes';
+
+export function CirclesScreen(_props: ScreenProps<'Circles'>): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+// STUB
+import type { ScreenProps } from '../routes';
+
+export function ContactImportScreen(_props: ScreenProps<'ContactImport'>): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+// STUB
+import type { ScreenProps } from '../routes';
+
+export function CityScreen(_props: ScreenProps<'City'>): null {
+  return null;
+}

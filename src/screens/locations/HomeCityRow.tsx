@@ -1,0 +1,6 @@
+// STUB
+
+/** A row for a ListGroup in Settings. */
+export function HomeCityRow(): null {
+  return null;
+}

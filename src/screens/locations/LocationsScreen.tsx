@@ -1,0 +1,4 @@
+// STUB
+export function LocationsScreen(): null {
+  return null;
+}

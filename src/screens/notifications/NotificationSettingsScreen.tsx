@@ -1,0 +1,6 @@
+// STUB
+import type { ScreenProps } from '../routes';
+
+export function NotificationSettingsScreen(_props: ScreenProps<'NotificationSettings'>): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STUB
+export function PeopleScreen(): null {
+  return null;
+}

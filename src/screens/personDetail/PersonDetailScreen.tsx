@@ -1,0 +1,6 @@
+// STUB
+import type { ScreenProps } from '../routes';
+
+export function PersonDetailScreen(_props: ScreenProps<'PersonDetail'>): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+// STUB
+import type { ScreenProps } from '../routes';
+
+export function PhotoViewerScreen(_props: ScreenProps<'PhotoViewer'>): null {
+  return null;
+}

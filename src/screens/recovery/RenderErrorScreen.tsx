@@ -1,0 +1,6 @@
+// STUB
+
+/** Rendered outside the navigator after a render error. */
+export function RenderErrorScreen(_props: { onRetry: () => void }): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+// STUB
+import type { ScreenProps } from '../routes';
+
+export function OverduePeopleScreen(_props: ScreenProps<'OverduePeople'>): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STUB
+export function TodayScreen(): null {
+  return null;
+}

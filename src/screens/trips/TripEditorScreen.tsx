@@ -1,0 +1,6 @@
+// STUB
+import type { ScreenProps } from '../routes';
+
+export function TripEditorScreen(_props: ScreenProps<'TripEditor'>): null {
+  return null;
+}
