@@ -1,6 +1,83 @@
-// STUB
-import type { ScreenProps } from '../routes';
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactElement, useState } from 'react';
+import { ActivityIndicator } from 'react-native';
 
-export function SnapshotsScreen(_props: ScreenProps<'Snapshots'>): null {
-  return null;
+import { Button } from '../../components/Button';
+import { LargeTitle } from '../../components/LargeTitle';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { StatusView } from '../../components/StatusView';
+import { TopBar } from '../../components/TopBar';
+import { MAX_DAILY_SNAPSHOT_COUNT } from '../../store/snapshots/pruneSnapshots';
+import type { Snapshot } from '../../store/snapshots/snapshot';
+import { useTheme } from '../../theme/theme';
+import type { ScreenProps } from '../routes';
+import { RestoreSnapshotDialog } from './RestoreSnapshotDialog';
+import { SnapshotList } from './SnapshotList';
+import { useSnapshots } from './useSnapshots';
+
+export function SnapshotsScreen({ navigation }: ScreenProps<'Snapshots'>): ReactElement {
+  const { colors } = useTheme();
+  const { status, snapshots, reloadSnapshots } = useSnapshots();
+  const [selectedSnapshot, setSelectedSnapshot] = useState<Snapshot | null>(null);
+
+  function closeDialog(): void {
+    setSelectedSnapshot(null);
+    reloadSnapshots();
+  }
+
+  return (
+    <Screen>
+      <TopBar onBack={navigation.goBack} />
+      <ScrollContent>
+        <LargeTitle
+          title="Snapshots"
+          subtitle={`Automatic copies from the last ${MAX_DAILY_SNAPSHOT_COUNT} days you changed something, and from before each import.`}
+        />
+        {status === 'loading' && (
+          <ActivityIndicator aria-label="Loading snapshots" color={colors.accent} />
+        )}
+        {status === 'failed' && (
+          <StatusView
+            icon={TriangleAlert}
+            tint="yellow"
+            title="Couldn’t read your snapshots"
+            message="Your people and moments aren’t affected."
+          >
+            <Button title="Try again" onPress={reloadSnapshots} />
+          </StatusView>
+        )}
+        {status === 'ready' && snapshots.length === 0 && (
+          <StatusView
+            icon={History}
+            tint="green"
+            title="No snapshots yet"
+            message="Keeper saves the first one shortly after you add or change something."
+          />
+        )}
+        {snapshots.length > 0 && (
+          <>
+            <SnapshotList snapshots={snapshots} onSelect={setSelectedSnapshot} />
+            <Notice
+              icon={Smartphone}
+              tint="teal"
+              message="Snapshots stay on this phone. To be safe if you lose it, keep a backup somewhere else."
+              action={{
+                title: 'Export backup',
+                onPress: () => navigation.navigate('BackupExport'),
+              }}
+            />
+          </>
+        )}
+      </ScrollContent>
+      <RestoreSnapshotDialog
+        snapshot={selectedSnapshot}
+        consequence="What you have now is saved as a snapshot first, so you can return to it."
+        onClose={closeDialog}
+      />
+    </Screen>
+  );
 }
