@@ -5,13 +5,14 @@ import type { ReadRow } from './readCsvRow';
 
 export type PositionedRow = ReadRow & PositionedDraft;
 
+const BIRTHDAY_TYPE_PATTERN = /birth|b-?day|geburtstag/i;
 const EVENT_LABELS = new Map([
   ['death', 'Day of death'],
   ['other', 'Important date'],
 ]);
 
 function isBirthdayRow({ eventType }: ReadRow): boolean {
-  return eventType === undefined || eventType.toLowerCase() === 'birthday';
+  return eventType === undefined || BIRTHDAY_TYPE_PATTERN.test(eventType);
 }
 
 /**

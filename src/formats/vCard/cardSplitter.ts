@@ -13,7 +13,7 @@ export interface RawCard {
 }
 
 const PROPERTY_NAME_PATTERN = /^(?:[\w-]+\.)?([\w-]+)[;:]/;
-const QUOTED_PRINTABLE_HEADER_PATTERN = /^[^:]*QUOTED-PRINTABLE[^:]*:/i;
+const QUOTED_PRINTABLE_HEADER_PATTERN = /^[^:]*[;=]QUOTED-PRINTABLE/i;
 const BEGIN_PATTERN = /BEGIN:\s*VCARD\s*$/i;
 const END_PATTERN = /^END:\s*VCARD/i;
 
@@ -63,8 +63,7 @@ export class CardSplitter {
     } else if (this.isInAgentCard) {
       this.isInAgentCard = !END_PATTERN.test(text);
     } else if (lastLine && this.hasSoftLineBreak && !END_PATTERN.test(text)) {
-      this.hasSoftLineBreak = text.endsWith('=');
-      lastLine.text += this.hasSoftLineBreak ? text.slice(0, -1) : text;
+      lastLine.text += this.consumeSoftLineBreak(text);
     } else if (lastLine && (text[0] === ' ' || text[0] === '\t')) {
       lastLine.text += text.slice(1);
     } else {
@@ -88,10 +87,17 @@ export class CardSplitter {
     } else if (name === undefined || (lastLine?.name === 'note' && !isPropertyName(name))) {
       if (lastLine && (text !== '' || lastLine.name === 'note')) lastLine.text += `\n${text}`;
     } else {
-      this.hasSoftLineBreak = text.endsWith('=') && QUOTED_PRINTABLE_HEADER_PATTERN.test(text);
-      this.lastLine = { name, text: this.hasSoftLineBreak ? text.slice(0, -1) : text };
+      const isQuotedPrintable = QUOTED_PRINTABLE_HEADER_PATTERN.test(text);
+      this.lastLine = { name, text: isQuotedPrintable ? this.consumeSoftLineBreak(text) : text };
       lines.push(this.lastLine);
     }
+  }
+
+  /** Removes a final `=`, and records whether the next line continues this one. */
+  private consumeSoftLineBreak(text: string): string {
+    const trimmedText = text.trimEnd();
+    this.hasSoftLineBreak = trimmedText.endsWith('=');
+    return this.hasSoftLineBreak ? trimmedText.slice(0, -1) : text;
   }
 
   private closeCard(isComplete: boolean): void {

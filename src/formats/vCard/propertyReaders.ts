@@ -1,6 +1,7 @@
 import type { DraftDate } from '../../domain/contactImport/contactDraft';
 import type { CalendarDate } from '../../domain/dates/calendarDate';
 import type { CollectedDraft } from '../contacts/collectedDraft';
+import { KEEPER_PRODUCT_ID } from '../contacts/contactSerializer';
 import { joinNameParts } from '../contacts/joinNameParts';
 import { readDate } from '../contacts/readDate';
 import { readEmbeddedPhoto } from '../contacts/readEmbeddedPhoto';
@@ -21,8 +22,6 @@ export interface Card {
 }
 
 type PropertyReader = (property: VCardProperty, card: Card) => void;
-
-export const KEEPER_PRODUCT_ID = '-//Keeper//Keeper//EN';
 
 const UUID_PREFIX_PATTERN = /^urn:uuid:/i;
 const URI_SCHEME_PATTERN = /^(?:tel|mailto):/i;

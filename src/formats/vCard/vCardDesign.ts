@@ -1,6 +1,4 @@
-import type ICAL from 'ical.js';
-
-type DesignSet = typeof ICAL.design.vcard;
+import type { DesignSet } from '../contacts/serializeProperty';
 
 /**
  * ical.js takes any separator after a backslash as escaped, even when that backslash is itself
