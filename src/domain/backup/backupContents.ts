@@ -1,4 +1,4 @@
-import type { AppData } from '../data/appData';
+import type { AppRecords } from '../data/appData';
 import { formatCount, formatPersonCount } from '../formatting/formatCount';
 
 export interface BackupContents {
@@ -9,14 +9,13 @@ export interface BackupContents {
   tripCount: number;
 }
 
-export function countBackupContents(data: AppData): BackupContents {
-  const momentLists = [...data.momentsByPersonId.values()];
+export function countBackupContents(records: AppRecords): BackupContents {
   return {
-    personCount: data.people.size,
-    photoCount: [...data.people.values()].filter(({ photoUri }) => photoUri !== null).length,
-    momentCount: momentLists.reduce((count, moments) => count + moments.length, 0),
-    circleCount: data.circles.length,
-    tripCount: data.trips.length,
+    personCount: records.people.length,
+    photoCount: records.people.filter(({ photoUri }) => photoUri !== null).length,
+    momentCount: records.moments.length,
+    circleCount: records.circles.length,
+    tripCount: records.trips.length,
   };
 }
 

@@ -9,6 +9,8 @@ const MAX_QUOTED_NAME_LENGTH = 40;
 export interface RecordRules<Item> {
   /** Names a record in an error message, such as "Person". */
   label: string;
+  /** The field whose value identifies a record in an error message. */
+  nameKey: keyof Item & string;
   schema: v.GenericSchema<unknown, Item>;
   /** Checks what the schema cannot. Returns the end of the error sentence, or `null` if valid. */
   getError(record: Item): string | null;
@@ -24,7 +26,7 @@ export async function parseRecords<Item extends { id: string }>(
   const ids = new Set<string>();
 
   function createError(rawRecord: unknown, problem: string): InvalidBackupError {
-    const subject = `${rules.label} ${records.length + 1}${quoteName(rawRecord)}`;
+    const subject = `${rules.label} ${records.length + 1}${quoteName(rawRecord, rules.nameKey)}`;
     return new InvalidBackupError(`${subject} ${problem}.`);
   }
 
@@ -48,8 +50,8 @@ export function describeIssue(issue: v.BaseIssue<unknown>): string {
   return issue.input === undefined ? `no “${path}”` : `an invalid “${path}”`;
 }
 
-function quoteName(rawRecord: unknown): string {
-  const name = isJsonObject(rawRecord) && (rawRecord.name ?? rawRecord.title ?? rawRecord.city);
+function quoteName(rawRecord: unknown, nameKey: string): string {
+  const name = isJsonObject(rawRecord) && rawRecord[nameKey];
   if (typeof name !== 'string' || name.trim() === '') return '';
   const isTooLong = name.length > MAX_QUOTED_NAME_LENGTH;
   return ` (${isTooLong ? `${name.slice(0, MAX_QUOTED_NAME_LENGTH)}…` : name})`;

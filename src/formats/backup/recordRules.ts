@@ -11,6 +11,7 @@ const LISTS_WITH_IDS = ['importantDates', 'followUps', 'giftIdeas'] as const;
 export function createPersonRules(latestBirthDate: CalendarDate): RecordRules<Person> {
   return {
     label: 'Person',
+    nameKey: 'name',
     schema: personSchema,
     getError(person) {
       const [birthdayError] = listBirthdayErrors(person, latestBirthDate);
@@ -25,6 +26,7 @@ export function createMomentRules(people: readonly Person[]): RecordRules<Moment
   const personIds = new Set(people.map(({ id }) => id));
   return {
     label: 'Moment',
+    nameKey: 'title',
     schema: momentSchema,
     getError: ({ personId }) =>
       personIds.has(personId) ? null : 'belongs to a person who isn’t in the file',
@@ -33,12 +35,14 @@ export function createMomentRules(people: readonly Person[]): RecordRules<Moment
 
 export const CIRCLE_RULES: RecordRules<Circle> = {
   label: 'Circle',
+  nameKey: 'name',
   schema: circleSchema,
   getError: () => null,
 };
 
 export const TRIP_RULES: RecordRules<Trip> = {
   label: 'Trip',
+  nameKey: 'city',
   schema: tripSchema,
   getError: ({ startDate, endDate }) => (endDate < startDate ? 'ends before it starts' : null),
 };

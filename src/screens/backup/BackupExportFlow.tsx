@@ -1,6 +1,60 @@
-// STUB
+import Archive from 'lucide-react-native/icons/archive';
+import { type ReactElement, useState } from 'react';
 
-/** Works outside the navigator. */
-export function BackupExportFlow(_props: { onClose: () => void }): null {
-  return null;
+import { ProgressView } from '../../components/ProgressView';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { TopBar } from '../../components/TopBar';
+import { TaskCancelledError } from '../../domain/tasks/taskRunner';
+import { exportBackup, type ExportedBackup } from '../../store/backup/exportBackup';
+import { useStore } from '../../store/storeContext';
+import { describeExportFailure, type Failure } from './describeFailure';
+import { ExportIntroStep } from './ExportIntroStep';
+import { ExportReadyStep } from './ExportReadyStep';
+import { FailureStep } from './FailureStep';
+import { useCancellableTask } from './useCancellableTask';
+
+type ExportStep =
+  | { name: 'intro' }
+  | { name: 'exporting' }
+  | { name: 'ready'; backup: ExportedBackup }
+  | { name: 'failed'; failure: Failure };
+
+/** A whole screen that needs no navigator, so that the render error screen can show it too. */
+export function BackupExportFlow({ onClose }: { onClose: () => void }): ReactElement {
+  const store = useStore();
+  const [step, setStep] = useState<ExportStep>({ name: 'intro' });
+  const { fraction, startTask, cancelTask } = useCancellableTask();
+
+  async function createBackup(): Promise<void> {
+    setStep({ name: 'exporting' });
+    try {
+      setStep({ name: 'ready', backup: await exportBackup(store, startTask()) });
+    } catch (error) {
+      if (error instanceof TaskCancelledError) setStep({ name: 'intro' });
+      else setStep({ name: 'failed', failure: describeExportFailure(error) });
+    }
+  }
+
+  return (
+    <Screen>
+      <TopBar onBack={onClose} title={step.name === 'intro' ? undefined : 'Export backup'} />
+      {step.name === 'intro' && <ExportIntroStep onStart={createBackup} />}
+      {step.name === 'exporting' && (
+        <ScrollContent>
+          <ProgressView
+            icon={Archive}
+            title="Creating your backup"
+            message="Keeper writes the file, then reads it back to check it."
+            fraction={fraction}
+            onCancel={cancelTask}
+          />
+        </ScrollContent>
+      )}
+      {step.name === 'ready' && <ExportReadyStep backup={step.backup} onDone={onClose} />}
+      {step.name === 'failed' && (
+        <FailureStep failure={step.failure} retryTitle="Try again" onRetry={createBackup} />
+      )}
+    </Screen>
+  );
 }

@@ -1,6 +1,8 @@
-// STUB
-import type { ScreenProps } from '../routes';
+import type { ReactElement } from 'react';
 
-export function BackupExportScreen(_props: ScreenProps<'BackupExport'>): null {
-  return null;
+import type { ScreenProps } from '../routes';
+import { BackupExportFlow } from './BackupExportFlow';
+
+export function BackupExportScreen({ navigation }: ScreenProps<'BackupExport'>): ReactElement {
+  return <BackupExportFlow onClose={() => navigation.goBack()} />;
 }

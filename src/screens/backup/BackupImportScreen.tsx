@@ -1,6 +1,61 @@
-// STUB
-import type { ScreenProps } from '../routes';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import FileSearch from 'lucide-react-native/icons/file-search';
+import type { ReactElement } from 'react';
 
-export function BackupImportScreen(_props: ScreenProps<'BackupImport'>): null {
-  return null;
+import { ProgressView } from '../../components/ProgressView';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { TopBar } from '../../components/TopBar';
+import type { ScreenProps } from '../routes';
+import { FailureStep } from './FailureStep';
+import { ImportDoneStep } from './ImportDoneStep';
+import { ImportIntroStep } from './ImportIntroStep';
+import { ImportPreviewStep } from './ImportPreviewStep';
+import { useBackupImport } from './useBackupImport';
+
+export function BackupImportScreen({ navigation }: ScreenProps<'BackupImport'>): ReactElement {
+  const { step, fraction, chooseFile, applyImport, cancelTask } = useBackupImport();
+  const isIntro = step.name === 'intro' || step.name === 'picking';
+  const goBack = (): void => navigation.goBack();
+
+  return (
+    <Screen>
+      <TopBar onBack={goBack} title={isIntro ? undefined : 'Import backup'} />
+      {isIntro && <ImportIntroStep isPicking={step.name === 'picking'} onChooseFile={chooseFile} />}
+      {step.name === 'reading' && (
+        <ScrollContent>
+          <ProgressView
+            icon={FileSearch}
+            title="Checking the backup"
+            message="Nothing changes until you choose how to import it."
+            fraction={fraction}
+            onCancel={cancelTask}
+          />
+        </ScrollContent>
+      )}
+      {step.name === 'preview' && (
+        <ImportPreviewStep
+          fileName={step.fileName}
+          backup={step.backup}
+          preview={step.preview}
+          onImport={applyImport}
+        />
+      )}
+      {step.name === 'importing' && (
+        <ScrollContent>
+          <ProgressView
+            icon={ArchiveRestore}
+            title="Importing the backup"
+            message="Keep Keeper open until this finishes."
+            fraction={fraction}
+            onCancel={fraction < 1 ? cancelTask : undefined}
+          />
+        </ScrollContent>
+      )}
+      {step.name === 'done' && <ImportDoneStep contents={step.contents} onDone={goBack} />}
+      {step.name === 'failed' && (
+        <FailureStep failure={step.failure} retryTitle="Choose a file" onRetry={chooseFile} />
+      )}
+    </Screen>
+  );
 }

@@ -1,6 +1,69 @@
-// STUB
-import type { ScreenProps } from '../routes';
+import { FlashList } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-export function CirclesScreen(_props: ScreenProps<'Circles'>): null {
-  return null;
+import { BottomBar } from '../../components/BottomBar';
+import { Button } from '../../components/Button';
+import { LargeTitle } from '../../components/LargeTitle';
+import { Sheet } from '../../components/overlays/Sheet';
+import { Screen } from '../../components/Screen';
+import { TopBar } from '../../components/TopBar';
+import type { Circle } from '../../domain/circles/circle';
+import { countCircleMembers } from '../../domain/circles/countCircleMembers';
+import { useStoreState } from '../../store/storeContext';
+import { spacing } from '../../theme/metrics';
+import type { ScreenProps } from '../routes';
+import { CircleForm } from './CircleForm';
+import { CircleRow } from './CircleRow';
+
+export function CirclesScreen({ navigation }: ScreenProps<'Circles'>): ReactElement {
+  const circles = useStoreState(({ data }) => data.circles);
+  const people = useStoreState(({ data }) => data.people);
+  const memberCounts = useMemo(() => countCircleMembers(people), [people]);
+  const [editedCircle, setEditedCircle] = useState<Circle | 'new' | null>(null);
+  const closeEditor = (): void => setEditedCircle(null);
+
+  return (
+    <Screen>
+      <TopBar onBack={() => navigation.goBack()} />
+      <FlashList
+        data={circles}
+        keyExtractor={(circle) => circle.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        ListHeaderComponentStyle={styles.header}
+        ListHeaderComponent={
+          <LargeTitle
+            title="Circles"
+            subtitle="Group your people, and choose how often you’d like to be in touch with each group."
+          />
+        }
+        renderItem={({ item: circle, index }) => (
+          <CircleRow
+            circle={circle}
+            memberCount={memberCounts.get(circle.id) ?? 0}
+            isFirst={index === 0}
+            isLast={index === circles.length - 1}
+            onPress={setEditedCircle}
+          />
+        )}
+      />
+      <BottomBar>
+        <Button title="Add circle" icon={Plus} onPress={() => setEditedCircle('new')} />
+      </BottomBar>
+      <Sheet
+        isOpen={editedCircle !== null}
+        title={editedCircle === 'new' ? 'New circle' : 'Edit circle'}
+        onClose={closeEditor}
+      >
+        <CircleForm circle={editedCircle === 'new' ? null : editedCircle} onDone={closeEditor} />
+      </Sheet>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
+  header: { paddingBottom: spacing.lg },
+});

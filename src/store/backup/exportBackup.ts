@@ -48,8 +48,8 @@ export async function exportBackup(
     const writeRunner = createPhaseRunner(options, 0.05, 0.25);
     const byteCount = await writeFile(store, file, records, exportedAt, writeRunner);
     const verifyRunner = createPhaseRunner(options, 0.25, 1);
-    const photoCount = await verifyFile(store, { file, byteCount }, records, verifyRunner);
-    const contents = { ...countBackupContents(data), photoCount };
+    await verifyFile(store, { file, byteCount }, records, verifyRunner);
+    const contents = countBackupContents(records);
     return { file, byteCount, exportedAt, data, contents, warnings };
   } catch (error) {
     await deleteUnusedFiles(store, [file]);
@@ -110,13 +110,13 @@ async function writeFile(
   return byteCount;
 }
 
-/** Reads the file as an import would, and returns the number of photos in it. */
+/** Reads the file as an import would, and throws unless it holds what `expected` does. */
 async function verifyFile(
   store: Store,
   backupFile: BackupFile,
   expected: AppRecords,
   runner: TaskRunner,
-): Promise<number> {
+): Promise<void> {
   let photoCount = 0;
   const countPhoto = (): void => {
     photoCount += 1;
@@ -124,12 +124,10 @@ async function verifyFile(
   const { records } = await readBackupFile(store, backupFile, countPhoto, runner);
   const storedByteCount = await store.services.fileStorage.getSize(backupFile.file);
 
-  const expectedPhotoCount = expected.people.filter(({ photoUri }) => photoUri !== null).length;
   checkCount('bytes', storedByteCount, backupFile.byteCount);
-  checkCount('photos', photoCount, expectedPhotoCount);
+  checkCount('photos', photoCount, countBackupContents(expected).photoCount);
   for (const name of COLLECTION_NAMES)
     checkCount(name, records[name].length, expected[name].length);
-  return photoCount;
 }
 
 function checkCount(label: string, count: number | null, expectedCount: number): void {

@@ -11,7 +11,7 @@ import { discardStagedBackup, listStagedPhotoNames, type StagedBackup } from './
 import { getStagedPhotoLocation } from './stagePhoto';
 
 /** The fraction of the progress that moving the photos takes. */
-const MOVE_FRACTION = 0.7;
+const MOVE_FRACTION = 0.8;
 
 /**
  * Applies `backup` as one change, and consumes it whatever the outcome. A rejection means that no
@@ -29,8 +29,8 @@ export async function importBackup(
   try {
     await movePhotos(store, photoNames, runner);
     await createSnapshot(store, 'beforeImport');
-    // The last point at which a cancellation takes effect.
-    await runner.yieldNow(0.9);
+    // Once the progress is 1, a cancellation has no effect.
+    await runner.yieldNow(1);
   } catch (error) {
     await discardStagedBackup(store, backup);
     await deletePhotos(store, photoNames);

@@ -14,8 +14,11 @@ export async function previewImport(
   options: TaskOptions = {},
 ): Promise<ImportPreview> {
   const runner = createTaskRunner(options);
+  await runner.yieldNow();
   const local = toAppRecords(store.state.data);
   const countChanges = (mode: ImportMode): Promise<RecordChanges> =>
     countRecordChanges(local, getImportedRecords(local, backup.records, mode), runner);
-  return { merge: await countChanges('merge'), replace: await countChanges('replace') };
+  const preview = { merge: await countChanges('merge'), replace: await countChanges('replace') };
+  await runner.yieldNow();
+  return preview;
 }

@@ -1,0 +1,67 @@
+import FileSearch from 'lucide-react-native/icons/file-search';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactElement } from 'react';
+
+import { BottomBar } from '../../components/BottomBar';
+import { Button } from '../../components/Button';
+import { BADGE_DIVIDER_INSET, IconBadge } from '../../components/IconBadge';
+import { LargeTitle } from '../../components/LargeTitle';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { ScrollContent } from '../../components/ScrollContent';
+import { Text } from '../../components/Text';
+import { BACKUP_LIMITS } from '../../domain/backup/backupLimits';
+import { formatByteCount } from '../../domain/backup/formatByteCount';
+import { formatCount, formatPersonCount } from '../../domain/formatting/formatCount';
+
+interface ImportIntroStepProps {
+  /** The picker is open, or is copying the chosen file. */
+  isPicking: boolean;
+  onChooseFile: () => void;
+}
+
+export function ImportIntroStep({ isPicking, onChooseFile }: ImportIntroStepProps): ReactElement {
+  const { fileByteCount, recordCounts } = BACKUP_LIMITS;
+  return (
+    <>
+      <ScrollContent>
+        <LargeTitle
+          title="Import backup"
+          subtitle="Bring back a file that Keeper exported, on this phone or another one."
+        />
+        <ListGroup dividerInset={BADGE_DIVIDER_INSET}>
+          <ListRow
+            title="Checked first"
+            subtitle="Keeper reads the whole file before it changes anything."
+            leading={<IconBadge icon={FileSearch} tint="teal" />}
+          />
+          <ListRow
+            title="Merge or replace"
+            subtitle="You see what will be added, updated and removed."
+            leading={<IconBadge icon={ListChecks} tint="purple" />}
+          />
+          <ListRow
+            title="Easy to take back"
+            subtitle="What’s here now is saved first, under Snapshots."
+            leading={<IconBadge icon={RotateCcw} tint="green" />}
+          />
+        </ListGroup>
+        <Text variant="secondary">
+          A backup can be up to {formatByteCount(fileByteCount)}, with{' '}
+          {formatPersonCount(recordCounts.people)} and {formatCount(recordCounts.moments, 'moment')}
+          .
+        </Text>
+      </ScrollContent>
+      <BottomBar>
+        <Button
+          title={isPicking ? 'Opening…' : 'Choose a file'}
+          icon={FolderOpen}
+          isDisabled={isPicking}
+          onPress={onChooseFile}
+        />
+      </BottomBar>
+    </>
+  );
+}

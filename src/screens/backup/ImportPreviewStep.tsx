@@ -1,0 +1,98 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import { BottomBar } from '../../components/BottomBar';
+import { Button } from '../../components/Button';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { useLocale } from '../../components/localeContext';
+import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
+import { ScrollContent } from '../../components/ScrollContent';
+import { Section } from '../../components/Section';
+import { SelectionMark } from '../../components/SelectionMark';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { countBackupContents } from '../../domain/backup/backupContents';
+import type { ImportMode } from '../../domain/backup/importMode';
+import type { ImportPreview } from '../../store/backup/previewImport';
+import type { StagedBackup } from '../../store/backup/stageBackup';
+import { useStoreState } from '../../store/storeContext';
+import { BackupFileCard } from './BackupFileCard';
+import { BackupWarnings } from './BackupWarnings';
+import { formatChanges, ImportChanges } from './ImportChanges';
+
+const MODE_OPTIONS = [
+  {
+    value: 'merge',
+    title: 'Merge',
+    subtitle: 'Keep both. Where they differ, the newer one stays.',
+  },
+  { value: 'replace', title: 'Replace all data', subtitle: 'Keep only what’s in the backup.' },
+] as const;
+
+interface ImportPreviewStepProps {
+  fileName: string;
+  backup: StagedBackup;
+  preview: ImportPreview;
+  onImport: (mode: ImportMode) => void;
+}
+
+export function ImportPreviewStep(props: ImportPreviewStepProps): ReactElement {
+  const { fileName, backup, preview, onImport } = props;
+  const { formatTimestamp } = useLocale();
+  const hasPeople = useStoreState(({ data }) => data.people.size > 0);
+  // On a new phone, only a replacement brings the settings along.
+  const [mode, setMode] = useState<ImportMode>(hasPeople ? 'merge' : 'replace');
+  const [isConfirming, setIsConfirming] = useState(false);
+  const contents = useMemo(() => countBackupContents(backup.records), [backup]);
+  const removals = formatChanges(preview.replace, 'removedCount');
+  const needsConfirmation = mode === 'replace' && (hasPeople || removals !== null);
+  useAnnouncement('The backup is valid. Choose how to import it.');
+
+  return (
+    <>
+      <ScrollContent>
+        <BackupFileCard
+          fileName={fileName}
+          contents={contents}
+          detail={`Exported ${formatTimestamp(backup.exportedAt)}`}
+        />
+        <BackupWarnings warnings={backup.warnings} />
+        <Section title="How to import">
+          <View role="radiogroup" aria-label="How to import">
+            <ListGroup>
+              {MODE_OPTIONS.map(({ value, title, subtitle }) => (
+                <ListRow
+                  key={value}
+                  role="radio"
+                  aria-checked={value === mode}
+                  title={title}
+                  subtitle={subtitle}
+                  trailing={<SelectionMark isSelected={value === mode} />}
+                  onPress={() => setMode(value)}
+                />
+              ))}
+            </ListGroup>
+          </View>
+        </Section>
+        <Section title="What will change">
+          <ImportChanges changes={preview[mode]} />
+        </Section>
+      </ScrollContent>
+      <BottomBar>
+        <Button
+          title={mode === 'merge' ? 'Merge backup' : 'Restore backup'}
+          onPress={() => (needsConfirmation ? setIsConfirming(true) : onImport(mode))}
+        />
+      </BottomBar>
+      <ConfirmDialog
+        isOpen={isConfirming}
+        title="Replace all data?"
+        message={`${removals ? `This removes ${removals}. ` : ''}Keeper first saves what’s here now, so you can bring it back from Snapshots.`}
+        confirmTitle="Replace"
+        isDestructive
+        onClose={() => setIsConfirming(false)}
+        onConfirm={() => onImport('replace')}
+      />
+    </>
+  );
+}

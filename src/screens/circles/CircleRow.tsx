@@ -1,0 +1,44 @@
+import Users from 'lucide-react-native/icons/users';
+import { memo, type ReactElement } from 'react';
+
+import { IconBadge } from '../../components/IconBadge';
+import { AVATAR_DIVIDER_INSET, ListGroupItem } from '../../components/ListGroupItem';
+import { ListRow } from '../../components/ListRow';
+import type { Circle } from '../../domain/circles/circle';
+import { formatContactInterval } from '../../domain/formatting/durations';
+import { formatPersonCount } from '../../domain/formatting/formatCount';
+import { getTintNameForColor } from '../../theme/tints';
+
+interface CircleRowProps {
+  circle: Circle;
+  memberCount: number;
+  isFirst: boolean;
+  isLast: boolean;
+  onPress: (circle: Circle) => void;
+}
+
+export const CircleRow = memo(function CircleRow({
+  circle,
+  memberCount,
+  onPress,
+  ...position
+}: CircleRowProps): ReactElement {
+  return (
+    <ListGroupItem dividerInset={AVATAR_DIVIDER_INSET} {...position}>
+      <ListRow
+        title={circle.name}
+        subtitle={describeCircle(circle, memberCount)}
+        leading={<IconBadge icon={Users} tint={getTintNameForColor(circle.color)} size={44} />}
+        hasChevron
+        onPress={() => onPress(circle)}
+      />
+    </ListGroupItem>
+  );
+});
+
+function describeCircle(circle: Circle, memberCount: number): string {
+  const members = memberCount === 0 ? 'No one yet' : formatPersonCount(memberCount);
+  if (circle.isContactReminderDisabled) return `${members} · ${formatContactInterval(null)}`;
+  if (circle.contactIntervalDays === null) return members;
+  return `${members} · ${formatContactInterval(circle.contactIntervalDays)}`;
+}

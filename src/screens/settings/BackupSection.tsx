@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Lock from 'lucide-react-native/icons/lock';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactElement } from 'react';
+
+import { BADGE_DIVIDER_INSET } from '../../components/IconBadge';
+import { ListGroup } from '../../components/ListGroup';
+import { type Locale, useLocale } from '../../components/localeContext';
+import { Notice } from '../../components/Notice';
+import { Section } from '../../components/Section';
+import { type CalendarDate, toCalendarDate } from '../../domain/dates/calendarDate';
+import { formatPersonCount } from '../../domain/formatting/formatCount';
+import type { ExportRecord } from '../../domain/settings/deviceState';
+import { useStoreState, useToday } from '../../store/storeContext';
+import { SettingsLinkRow } from './SettingsLinkRow';
+
+export function BackupSection(): ReactElement {
+  const navigation = useNavigation();
+  const locale = useLocale();
+  const today = useToday();
+  const lastExport = useStoreState(({ deviceState }) => deviceState.lastExport);
+
+  return (
+    <Section title="Backup">
+      <Notice
+        icon={Lock}
+        tint="green"
+        title="Everything stays on this phone"
+        message="Your people and photos are left out of your phone’s cloud backup too. To change phones, export a backup and import it on the new one."
+      />
+      <ListGroup dividerInset={BADGE_DIVIDER_INSET}>
+        <SettingsLinkRow
+          icon={Archive}
+          tint="green"
+          title="Export backup"
+          subtitle={lastExport ? describeExport(lastExport, today, locale) : 'No backup yet'}
+          onPress={() => navigation.navigate('BackupExport')}
+        />
+        <SettingsLinkRow
+          icon={ArchiveRestore}
+          tint="green"
+          title="Import backup"
+          subtitle="Merge, or replace all data"
+          onPress={() => navigation.navigate('BackupImport')}
+        />
+        <SettingsLinkRow
+          icon={RotateCcw}
+          tint="green"
+          title="Snapshots"
+          subtitle="Automatic copies on this phone"
+          onPress={() => navigation.navigate('Snapshots')}
+        />
+      </ListGroup>
+    </Section>
+  );
+}
+
+/** The share sheet reports no outcome, so a shared file is never described as saved. */
+function describeExport(lastExport: ExportRecord, today: CalendarDate, locale: Locale): string {
+  const date = toCalendarDate(new Date(lastExport.exportedAt));
+  const dateText = date === today ? 'today' : locale.formatShortDate(date, today);
+  return lastExport.method === 'saved'
+    ? `Saved ${dateText} · ${formatPersonCount(lastExport.personCount)}`
+    : `Shared ${dateText} · check that it arrived`;
+}
