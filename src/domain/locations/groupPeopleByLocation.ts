@@ -1,7 +1,6 @@
 import type { Person } from '../people/person';
 import { compareNames } from '../text/compareNames';
 import { chooseSpelling, countSpelling, type SpellingCounts } from './chooseSpelling';
-import type { City } from './cities';
 import type { Country } from './locationDataset';
 import { type ResolvedLocation, resolveLocation } from './resolveLocation';
 import { toLocationKey } from './toLocationKey';
@@ -15,7 +14,7 @@ export interface CityGroup {
   readonly key: string;
   /** The most common spelling, or "No city". */
   readonly name: string;
-  readonly city: City | null;
+  readonly location: ResolvedLocation;
   readonly people: readonly Person[];
 }
 
@@ -30,7 +29,7 @@ export interface CountryGroup {
 }
 
 interface CityBucket {
-  city: City | null;
+  location: ResolvedLocation;
   spellings: SpellingCounts;
   people: Person[];
 }
@@ -87,7 +86,7 @@ function addToBuckets(buckets: Map<string, CountryBucket>, person: Person): void
   const cityKey = getCityGroupKey(location);
   let cityBucket = countryBucket.cities.get(cityKey);
   if (!cityBucket) {
-    cityBucket = { city: location.city, spellings: new Map(), people: [] };
+    cityBucket = { location, spellings: new Map(), people: [] };
     countryBucket.cities.set(cityKey, cityBucket);
   }
   countSpelling(countryBucket.spellings, person.country);
@@ -97,10 +96,10 @@ function addToBuckets(buckets: Map<string, CountryBucket>, person: Person): void
 
 function createCountryGroup(key: string, bucket: CountryBucket): CountryGroup {
   const cities = [...bucket.cities]
-    .map(([cityKey, { city, spellings, people }]) => ({
+    .map(([cityKey, { location, spellings, people }]) => ({
       key: cityKey,
       name: chooseSpelling(spellings) ?? 'No city',
-      city,
+      location,
       people,
     }))
     .sort(

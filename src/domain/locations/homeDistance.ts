@@ -9,8 +9,8 @@ export function resolveHomeCity({ homeCity, homeCountry }: Settings): City | nul
   return homeCity === null ? null : resolveLocation({ city: homeCity, country: homeCountry }).city;
 }
 
-export function getCityDistanceKm(home: City | null, { city }: CityGroup): number | null {
-  return home && city ? getDistanceKm(home, city) : null;
+export function getCityDistanceKm(home: City | null, { location }: CityGroup): number | null {
+  return home && location.city ? getDistanceKm(home, location.city) : null;
 }
 
 /** Returns the distance to the nearest of the country's cities where someone lives. */

@@ -22,18 +22,22 @@ export interface ResolvedLocation {
 }
 
 // Many people share a location, so this holds one entry for each distinct pair of texts.
-const locationsByText = new Map<string, ResolvedLocation>();
+const locationsByCountryAndCity = new Map<string | null, Map<string | null, ResolvedLocation>>();
 
 /**
  * Matches free text against the dataset. A city without a country is searched worldwide. Text that
  * the dataset lacks still gets keys, so an unknown village groups like any other city.
  */
 export function resolveLocation({ city, country }: LocationText): ResolvedLocation {
-  const cacheKey = `${country ?? ''}\n${city ?? ''}`;
-  let location = locationsByText.get(cacheKey);
+  let locationsByCity = locationsByCountryAndCity.get(country);
+  if (!locationsByCity) {
+    locationsByCity = new Map();
+    locationsByCountryAndCity.set(country, locationsByCity);
+  }
+  let location = locationsByCity.get(city);
   if (!location) {
     location = resolveText(city?.trim() ?? '', country?.trim() ?? '');
-    locationsByText.set(cacheKey, location);
+    locationsByCity.set(city, location);
   }
   return location;
 }

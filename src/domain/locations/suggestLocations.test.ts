@@ -51,3 +51,7 @@ test('a country that the user has entered is suggested in their spelling', () =>
 test('a country whose short form equals the query is suggested first', () => {
   expect(suggestCountries('uk', []).map(({ name }) => name)).toEqual(['United Kingdom', 'Ukraine']);
 });
+
+test('cities abroad are suggested when nothing matches in the entered country', () => {
+  expect(listLabels(suggestCities('Reykj', 'France', []))).toEqual(['Reykjavík / Iceland']);
+});

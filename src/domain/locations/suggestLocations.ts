@@ -57,7 +57,7 @@ export function suggestCountries(
 
 /**
  * Suggests the cities in `groups` first, then those of the dataset by population. A non-empty
- * `countryName` limits both to that country.
+ * `countryName` limits both to that country, unless nothing in it matches.
  */
 export function suggestCities(
   query: string,
@@ -76,7 +76,9 @@ export function suggestCities(
   const datasetCities = searchCities(query, country)
     .slice(0, MAX_SUGGESTION_COUNT)
     .map((city) => createCitySuggestion(city, groups, getMatchedName(city, query)));
-  return takeDistinct([...ownCities, ...datasetCities]);
+  const suggestions = takeDistinct([...ownCities, ...datasetCities]);
+  // Someone who moves abroad still has their former country in the country field.
+  return suggestions.length === 0 && country ? suggestCities(query, '', groups) : suggestions;
 }
 
 export function createCitySuggestion(
@@ -97,8 +99,8 @@ function suggestOwnCities(queryKey: string, groups: readonly CountryGroup[]): Ci
   return groups
     .flatMap((group) => group.cities.filter(isNamedGroup).map((city) => ({ group, city })))
     .filter(
-      ({ city: { name, city } }) =>
-        hasPrefix(city?.keys, queryKey) || hasWordPrefix(toLocationKey(name), queryKey),
+      ({ city: { name, location } }) =>
+        hasPrefix(location.city?.keys, queryKey) || hasWordPrefix(toLocationKey(name), queryKey),
     )
     .sort((first, second) => second.city.people.length - first.city.people.length)
     .slice(0, MAX_SUGGESTION_COUNT)

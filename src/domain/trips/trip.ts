@@ -21,3 +21,4 @@ export const tripSchema = v.object({
 });
 
 export type Trip = Readonly<v.InferOutput<typeof tripSchema>>;
+export type TripDates = Pick<Trip, 'startDate' | 'endDate'>;

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { countDaysBetween } from '../dates/calendarDate';
-import { tripSchema } from './trip';
+import { addDays, type CalendarDate, countDaysBetween } from '../dates/calendarDate';
+import { type TripDates, tripSchema } from './trip';
 
 /** Within this length, a yearly date falls into a trip at most once. */
 export const MAX_TRIP_LENGTH_DAYS = 365;
@@ -28,3 +28,13 @@ export const tripFieldsSchema = v.pipe(
 );
 
 export type TripFields = v.InferOutput<typeof tripFieldsSchema>;
+
+/**
+ * Sets the first day. A last day that is unset (empty) or would precede it moves too, keeping the
+ * trip's length.
+ */
+export function moveTripStart({ startDate, endDate }: TripDates, date: CalendarDate): TripDates {
+  if (endDate >= date) return { startDate: date, endDate };
+  const nightCount = startDate && endDate ? countDaysBetween(startDate, endDate) : 0;
+  return { startDate: date, endDate: addDays(date, Math.max(0, nightCount)) };
+}

@@ -1,6 +1,98 @@
-// STUB
-import type { ScreenProps } from '../routes';
+import Plane from 'lucide-react-native/icons/plane';
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-export function CityScreen(_props: ScreenProps<'City'>): null {
-  return null;
+import { BottomBar } from '../../components/BottomBar';
+import { Button } from '../../components/Button';
+import { LargeTitle } from '../../components/LargeTitle';
+import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { TopBar } from '../../components/TopBar';
+import { formatPersonCount } from '../../domain/formatting/formatCount';
+import { isNamedGroup, NO_LOCATION_KEY } from '../../domain/locations/groupPeopleByLocation';
+import { resolveLocation } from '../../domain/locations/resolveLocation';
+import { compareNames } from '../../domain/text/compareNames';
+import { renameCity } from '../../store/actions/locations';
+import { useStore } from '../../store/storeContext';
+import { spacing } from '../../theme/metrics';
+import type { ScreenProps } from '../routes';
+import { AmbiguousCityCard } from './AmbiguousCityCard';
+import { CityFacts } from './CityFacts';
+import { EmptyLocationScreen } from './EmptyLocationScreen';
+import { GroupedList } from './GroupedList';
+import { joinLabels } from './locationLabels';
+import { RenameLocationButton } from './RenameLocationButton';
+import { ResidentRow } from './ResidentRow';
+import { useHomeCity } from './useHomeCity';
+import { useLocationGroups } from './useLocationGroups';
+import { useRenameableGroup } from './useRenameableGroup';
+
+/** Lists the people of one city group, which may be "No city" or "No location". */
+export function CityScreen({ navigation, route }: ScreenProps<'City'>): ReactElement {
+  const { countryKey, cityKey } = route.params;
+  const store = useStore();
+  const home = useHomeCity();
+  const countryGroup = useLocationGroups().find(({ key }) => key === countryKey);
+  const [group, addGroupKey] = useRenameableGroup(countryGroup?.cities ?? [], cityKey);
+  const people = useMemo(
+    () => [...(group?.people ?? [])].sort((first, second) => compareNames(first.name, second.name)),
+    [group],
+  );
+  if (!countryGroup || !group) return <EmptyLocationScreen onBack={navigation.goBack} />;
+
+  const isCity = isNamedGroup(group);
+  const isHome = home !== null && group.location.city === home;
+  const country = isNamedGroup(countryGroup) ? countryGroup.name : null;
+  const location = { city: isCity ? group.name : null, country };
+  const applyName = (city: string): void => {
+    addGroupKey(resolveLocation({ city, country }).cityKey);
+    renameCity(store, countryKey, group.key, city);
+  };
+
+  return (
+    <Screen>
+      <TopBar onBack={navigation.goBack}>
+        {isCity && (
+          <RenameLocationButton fieldLabel="City" name={group.name} onRename={applyName} />
+        )}
+      </TopBar>
+      <GroupedList
+        header={
+          <View style={styles.header}>
+            <LargeTitle
+              title={countryKey === NO_LOCATION_KEY ? countryGroup.name : group.name}
+              subtitle={joinLabels(
+                country,
+                formatPersonCount(people.length),
+                isHome && 'your home city',
+              )}
+            />
+            {country !== null && (
+              <AmbiguousCityCard
+                location={location}
+                message="Choose one for everyone here to see local time and distance. If they live in different ones, edit each profile."
+                onSelect={({ cityName }) => applyName(cityName)}
+              />
+            )}
+            <CityFacts location={location} />
+            <SectionHeader title="People" />
+          </View>
+        }
+        items={people}
+        getKey={({ id }) => id}
+        renderRow={(person) => <ResidentRow person={person} />}
+      />
+      {isCity && !isHome && (
+        <BottomBar>
+          <Button
+            title="Plan a trip here"
+            icon={Plane}
+            onPress={() => navigation.navigate('TripEditor', { city: group.name, country })}
+          />
+        </BottomBar>
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ header: { gap: spacing.lg } });

@@ -1,6 +1,101 @@
-// STUB
-import type { ScreenProps } from '../routes';
+import Building from 'lucide-react-native/icons/building-2';
+import House from 'lucide-react-native/icons/house';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-export function CountryScreen(_props: ScreenProps<'Country'>): null {
-  return null;
+import { IconBadge } from '../../components/IconBadge';
+import { LargeTitle } from '../../components/LargeTitle';
+import { useLocale } from '../../components/localeContext';
+import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { TopBar } from '../../components/TopBar';
+import { formatPersonCount } from '../../domain/formatting/formatCount';
+import { type CityGroup, isNamedGroup } from '../../domain/locations/groupPeopleByLocation';
+import { getCityDistanceKm, sortByDistance } from '../../domain/locations/homeDistance';
+import { resolveLocation } from '../../domain/locations/resolveLocation';
+import { formatTimeDifference } from '../../domain/timeZones/formatTimeDifference';
+import { resolveTimeZone } from '../../domain/timeZones/resolveTimeZone';
+import { renameCountry } from '../../store/actions/locations';
+import { useStore } from '../../store/storeContext';
+import { spacing } from '../../theme/metrics';
+import type { ScreenProps } from '../routes';
+import { CountryBadge } from './CountryBadge';
+import { EmptyLocationScreen } from './EmptyLocationScreen';
+import { GroupedList } from './GroupedList';
+import { formatHomeDistance, joinLabels } from './locationLabels';
+import { LocationRow } from './LocationRow';
+import { RenameLocationButton } from './RenameLocationButton';
+import { useDistanceSort } from './useDistanceSort';
+import { useHomeCity } from './useHomeCity';
+import { useLocalTime } from './useLocalTime';
+import { useLocationGroups } from './useLocationGroups';
+import { useRenameableGroup } from './useRenameableGroup';
+
+export function CountryScreen({ navigation, route }: ScreenProps<'Country'>): ReactElement {
+  const store = useStore();
+  const { distanceUnit } = useLocale();
+  const [group, addGroupKey] = useRenameableGroup(useLocationGroups(), route.params.countryKey);
+  const home = useHomeCity();
+  const { isSortedByDistance, sortAction, homeCitySheet } = useDistanceSort();
+  const localTime = useLocalTime(
+    resolveTimeZone({ city: null, country: group?.country?.code ?? null }),
+  );
+  if (!group) return <EmptyLocationScreen onBack={navigation.goBack} />;
+
+  const getDistanceKm = (city: CityGroup): number | null => getCityDistanceKm(home, city);
+  const hasSortableCities = group.cities.filter(({ location }) => location.city).length > 1;
+
+  return (
+    <Screen>
+      <TopBar onBack={navigation.goBack}>
+        {isNamedGroup(group) && (
+          <RenameLocationButton
+            fieldLabel="Country"
+            name={group.name}
+            onRename={(country) => {
+              addGroupKey(resolveLocation({ city: null, country }).countryKey);
+              renameCountry(store, group.key, country);
+            }}
+          />
+        )}
+      </TopBar>
+      <GroupedList
+        header={
+          <View style={styles.header}>
+            <LargeTitle
+              title={group.name}
+              subtitle={joinLabels(
+                formatPersonCount(group.personCount),
+                localTime && formatTimeDifference(localTime.differenceMinutes),
+              )}
+              trailing={group.country && <CountryBadge group={group} />}
+            />
+            <SectionHeader title="Cities" action={hasSortableCities ? sortAction : undefined} />
+          </View>
+        }
+        items={isSortedByDistance ? sortByDistance(group.cities, getDistanceKm) : group.cities}
+        getKey={({ key }) => key}
+        renderRow={(city) => (
+          <LocationRow
+            name={city.name}
+            detail={formatHomeDistance(getDistanceKm(city), distanceUnit) ?? ''}
+            leading={<CityBadge group={city} isHome={getDistanceKm(city) === 0} />}
+            people={city.people}
+            onPress={() =>
+              navigation.navigate('City', { countryKey: group.key, cityKey: city.key })
+            }
+          />
+        )}
+      />
+      {homeCitySheet}
+    </Screen>
+  );
 }
+
+function CityBadge({ group, isHome }: { group: CityGroup; isHome: boolean }): ReactElement {
+  if (!isNamedGroup(group)) return <IconBadge icon={MapPinOff} size={44} />;
+  return <IconBadge icon={isHome ? House : Building} tint="teal" size={44} />;
+}
+
+const styles = StyleSheet.create({ header: { gap: spacing.lg } });

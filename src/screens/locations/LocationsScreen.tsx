@@ -1,4 +1,116 @@
-// STUB
-export function LocationsScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { useLocale } from '../../components/localeContext';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { SectionHeader } from '../../components/SectionHeader';
+import { StatusView } from '../../components/StatusView';
+import { TabTitle } from '../../components/TabTitle';
+import {
+  type CountryGroup,
+  NO_CITY_KEY,
+  NO_LOCATION_KEY,
+} from '../../domain/locations/groupPeopleByLocation';
+import { getCountryDistanceKm, sortByDistance } from '../../domain/locations/homeDistance';
+import { spacing } from '../../theme/metrics';
+import { TripsOverview } from '../trips/TripsOverview';
+import { CountryBadge } from './CountryBadge';
+import { GroupedList } from './GroupedList';
+import {
+  formatCityNames,
+  formatHomeDistance,
+  formatLocationSummary,
+  NO_LOCATIONS_MESSAGE,
+} from './locationLabels';
+import { LocationRow } from './LocationRow';
+import { useDistanceSort } from './useDistanceSort';
+import { useHomeCity } from './useHomeCity';
+import { useLocationGroups } from './useLocationGroups';
+
+/** The Places tab. */
+export function LocationsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { distanceUnit } = useLocale();
+  const groups = useLocationGroups();
+  const home = useHomeCity();
+  const { isSortedByDistance, sortAction, homeCitySheet } = useDistanceSort();
+  const hasLocations = groups.some(({ key }) => key !== NO_LOCATION_KEY);
+  const getDistanceKm = (group: CountryGroup): number | null => getCountryDistanceKm(home, group);
+
+  function openGroup({ key }: CountryGroup): void {
+    if (key !== NO_LOCATION_KEY) navigation.navigate('Country', { countryKey: key });
+    else navigation.navigate('City', { countryKey: key, cityKey: NO_CITY_KEY });
+  }
+
+  function renderRow(group: CountryGroup): ReactElement {
+    const distanceText =
+      isSortedByDistance && formatHomeDistance(getDistanceKm(group), distanceUnit);
+    return (
+      <LocationRow
+        name={group.name}
+        detail={distanceText || formatCityNames(group)}
+        leading={<CountryBadge group={group} />}
+        people={group.cities.flatMap(({ people }) => people)}
+        onPress={() => openGroup(group)}
+      />
+    );
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <TabTitle
+        title="Places"
+        subtitle={hasLocations ? formatLocationSummary(groups) : undefined}
+        trailing={
+          <Button
+            title="Plan a trip"
+            variant="plain"
+            isCompact
+            style={styles.planButton}
+            onPress={() => navigation.navigate('TripEditor', {})}
+          />
+        }
+      />
+      <TripsOverview />
+      {hasLocations ? (
+        <SectionHeader title="Countries" action={groups.length > 1 ? sortAction : undefined} />
+      ) : (
+        <StatusView
+          icon={MapPin}
+          tint="teal"
+          title="Where your people live"
+          message={NO_LOCATIONS_MESSAGE}
+        >
+          {groups.length === 0 && (
+            <Button title="Add a person" onPress={() => navigation.navigate('PersonEditor', {})} />
+          )}
+        </StatusView>
+      )}
+    </View>
+  );
+
+  return (
+    <Screen>
+      {groups.length === 0 ? (
+        <ScrollContent>{header}</ScrollContent>
+      ) : (
+        <GroupedList
+          header={header}
+          items={isSortedByDistance ? sortByDistance(groups, getDistanceKm) : groups}
+          getKey={({ key }) => key}
+          renderRow={renderRow}
+        />
+      )}
+      {homeCitySheet}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  header: { flexGrow: 1, gap: spacing.lg },
+  planButton: { marginRight: -spacing.sm },
+});

@@ -1,6 +1,124 @@
-// STUB
-import type { ScreenProps } from '../routes';
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
-export function TripEditorScreen(_props: ScreenProps<'TripEditor'>): null {
-  return null;
+import { Button } from '../../components/Button';
+import { DateField } from '../../components/calendar/DateField';
+import { FormContent } from '../../components/FormContent';
+import { DiscardChangesDialog } from '../../components/overlays/DiscardChangesDialog';
+import { Screen } from '../../components/Screen';
+import { TopBar } from '../../components/TopBar';
+import { moveTripStart, type TripFields, tripFieldsSchema } from '../../domain/trips/tripFields';
+import { addTrip, updateTrip } from '../../store/actions/trips';
+import { useStore, useStoreState, useToday } from '../../store/storeContext';
+import { spacing } from '../../theme/metrics';
+import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
+import { LocationFields } from '../locations/LocationFields';
+import type { ScreenProps } from '../routes';
+import { TripPreview } from './TripPreview';
+
+const FIELD_NAMES = ['city', 'country', 'startDate', 'endDate'] as const;
+
+export function TripEditorScreen({ navigation, route }: ScreenProps<'TripEditor'>): ReactElement {
+  const { params } = route;
+  const store = useStore();
+  const today = useToday();
+  const isNarrow = useIsNarrowLayout();
+  const trip = useStoreState((state) => state.data.trips.find(({ id }) => id === params.tripId));
+  const [savedTripId, setSavedTripId] = useState<string | null>(null);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const { control, formState, handleSubmit, setValue } = useForm({
+    resolver: valibotResolver(tripFieldsSchema),
+    defaultValues: {
+      city: trip?.city ?? params.city ?? '',
+      country: trip?.country ?? params.country ?? '',
+      startDate: trip?.startDate ?? '',
+      endDate: trip?.endDate ?? '',
+    },
+  });
+  const { errors, isDirty, isSubmitted } = formState;
+  const [city, country, startDate, endDate] = useWatch({
+    control,
+    name: FIELD_NAMES,
+  });
+
+  usePreventRemove(isDirty && savedTripId === null, ({ data }) => setBlockedAction(data.action));
+  // `usePreventRemove` reads the last rendered value, so leaving waits for the render after saving.
+  useEffect(() => {
+    if (savedTripId === null) return;
+    if (params.tripId) navigation.goBack();
+    else navigation.replace('Trip', { tripId: savedTripId });
+  }, [savedTripId, params.tripId, navigation]);
+
+  function setFields(fields: Partial<Record<keyof TripFields, string>>): void {
+    for (const name of FIELD_NAMES) {
+      const value = fields[name];
+      if (value === undefined) continue;
+      setValue(name, value, { shouldDirty: true, shouldValidate: isSubmitted });
+    }
+  }
+
+  function saveTrip(fields: TripFields): void {
+    if (trip) updateTrip(store, trip, fields);
+    setSavedTripId((trip ?? addTrip(store, fields)).id);
+  }
+
+  return (
+    <Screen>
+      <TopBar
+        title={params.tripId ? 'Edit trip' : 'Plan a trip'}
+        backButton="cancel"
+        onBack={navigation.goBack}
+      >
+        <Button
+          title="Save"
+          isCompact
+          isDisabled={formState.isSubmitting || savedTripId !== null}
+          onPress={() => void handleSubmit(saveTrip)()}
+        />
+      </TopBar>
+      <FormContent>
+        <LocationFields
+          city={city}
+          country={country ?? ''}
+          cityError={errors.city?.message}
+          countryError={errors.country?.message}
+          onChange={setFields}
+        />
+        <View style={[styles.dates, !isNarrow && styles.row]}>
+          <DateField
+            label="First day"
+            value={startDate || null}
+            today={today}
+            error={errors.startDate?.message}
+            style={!isNarrow && styles.dateInRow}
+            onChange={(date) => setFields(moveTripStart({ startDate, endDate }, date))}
+          />
+          <DateField
+            label="Last day"
+            value={endDate || null}
+            today={today}
+            minDate={startDate || undefined}
+            error={errors.endDate?.message}
+            style={!isNarrow && styles.dateInRow}
+            onChange={(date) => setFields({ endDate: date })}
+          />
+        </View>
+        <TripPreview destination={{ city, country: country ?? null }} />
+      </FormContent>
+      <DiscardChangesDialog
+        isOpen={blockedAction !== null}
+        onClose={() => setBlockedAction(null)}
+        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  dates: { gap: spacing.lg },
+  row: { flexDirection: 'row', gap: spacing.md },
+  dateInRow: { flex: 1 },
+});

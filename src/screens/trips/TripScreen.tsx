@@ -1,6 +1,63 @@
-// STUB
-import type { ScreenProps } from '../routes';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Luggage from 'lucide-react-native/icons/luggage';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { type ReactElement, useState } from 'react';
 
-export function TripScreen(_props: ScreenProps<'Trip'>): null {
-  return null;
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { ActionSheet } from '../../components/overlays/ActionSheet';
+import { Screen } from '../../components/Screen';
+import { TopBar } from '../../components/TopBar';
+import { deleteTrip } from '../../store/actions/trips';
+import { useStore, useStoreState } from '../../store/storeContext';
+import type { ScreenProps } from '../routes';
+import { TripContent } from './TripContent';
+
+export function TripScreen({ navigation, route }: ScreenProps<'Trip'>): ReactElement {
+  const { tripId } = route.params;
+  const store = useStore();
+  const trip = useStoreState((state) => state.data.trips.find(({ id }) => id === tripId));
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  // A deleted trip's screen stays mounted while it animates out.
+  if (!trip) {
+    return (
+      <Screen>
+        <TopBar onBack={navigation.goBack} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen>
+      <TopBar onBack={navigation.goBack}>
+        <Button
+          title="Edit"
+          label="Edit trip"
+          variant="plain"
+          onPress={() => navigation.navigate('TripEditor', { tripId })}
+        />
+        <IconButton icon={Ellipsis} label="More actions" onPress={() => setIsMenuOpen(true)} />
+      </TopBar>
+      <TripContent trip={trip} />
+      <ActionSheet
+        isOpen={isMenuOpen}
+        title={`Trip to ${trip.city}`}
+        onClose={() => setIsMenuOpen(false)}
+        actions={[
+          { title: 'All trips', icon: Luggage, onPress: () => navigation.popTo('Trips') },
+          {
+            title: 'Delete trip',
+            subtitle: 'Meetings you noted stay on each timeline',
+            icon: Trash,
+            isDestructive: true,
+            onPress() {
+              navigation.goBack();
+              deleteTrip(store, trip);
+            },
+          },
+        ]}
+      />
+    </Screen>
+  );
 }

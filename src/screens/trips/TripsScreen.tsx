@@ -1,6 +1,83 @@
-// STUB
-import type { ScreenProps } from '../routes';
+import Plane from 'lucide-react-native/icons/plane';
+import type { ReactElement } from 'react';
 
-export function TripsScreen(_props: ScreenProps<'Trips'>): null {
-  return null;
+import { AvatarStack } from '../../components/AvatarStack';
+import { BottomBar } from '../../components/BottomBar';
+import { Button } from '../../components/Button';
+import { DateBadge } from '../../components/DateBadge';
+import { LargeTitle } from '../../components/LargeTitle';
+import { ListRow } from '../../components/ListRow';
+import { useLocale } from '../../components/localeContext';
+import { Screen } from '../../components/Screen';
+import { StatusView } from '../../components/StatusView';
+import { TopBar } from '../../components/TopBar';
+import { formatTripDates } from '../../domain/trips/formatTripDates';
+import type { Trip } from '../../domain/trips/trip';
+import { listPastTrips, listUpcomingTrips } from '../../domain/trips/tripSchedule';
+import { useStoreState, useToday } from '../../store/storeContext';
+import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
+import type { ScreenProps } from '../routes';
+import { type ListSection, SectionedList } from './SectionedList';
+import { usePeopleToSee } from './usePeopleToSee';
+
+export function TripsScreen({ navigation }: ScreenProps<'Trips'>): ReactElement {
+  const trips = useStoreState((state) => state.data.trips);
+  const today = useToday();
+
+  function createSection(title: string, sectionTrips: Trip[]): ListSection {
+    const entries = sectionTrips.map((trip) => ({
+      key: trip.id,
+      render: () => (
+        <TripRow trip={trip} onPress={() => navigation.navigate('Trip', { tripId: trip.id })} />
+      ),
+    }));
+    return { title, layout: 'rows', entries };
+  }
+
+  return (
+    <Screen>
+      <TopBar onBack={navigation.goBack} />
+      <SectionedList
+        header={<LargeTitle title="Trips" />}
+        sections={[
+          createSection('Planned', listUpcomingTrips(trips, today)),
+          createSection('Past', listPastTrips(trips, today)),
+        ]}
+        footer={
+          trips.length > 0 ? null : (
+            <StatusView
+              icon={Plane}
+              tint="teal"
+              title="No trips yet"
+              message="Plan one to see who you could meet while you’re there."
+            />
+          )
+        }
+      />
+      <BottomBar>
+        <Button
+          title="Plan a trip"
+          icon={Plane}
+          onPress={() => navigation.navigate('TripEditor', {})}
+        />
+      </BottomBar>
+    </Screen>
+  );
+}
+
+function TripRow({ trip, onPress }: { trip: Trip; onPress: () => void }): ReactElement {
+  const locale = useLocale();
+  const today = useToday();
+  const isNarrow = useIsNarrowLayout();
+  const people = usePeopleToSee(trip) ?? [];
+  return (
+    <ListRow
+      title={trip.city}
+      subtitle={formatTripDates(trip, today, locale)}
+      leading={<DateBadge date={trip.startDate} />}
+      trailing={!isNarrow && <AvatarStack people={people} />}
+      hasChevron
+      onPress={onPress}
+    />
+  );
 }

@@ -1,6 +1,11 @@
-// STUB
+import type { ReactElement } from 'react';
 
-/** Mounted by Today. */
-export function UpcomingTripCard(): null {
-  return null;
+import { findImminentTrip } from '../../domain/trips/tripSchedule';
+import { useStoreState } from '../../store/storeContext';
+import { TripCard } from './TripCard';
+
+/** Shows the next trip on Today, from a week before it until its last day. */
+export function UpcomingTripCard(): ReactElement | null {
+  const trip = useStoreState((state) => findImminentTrip(state.data.trips, state.today));
+  return trip ? <TripCard trip={trip} /> : null;
 }

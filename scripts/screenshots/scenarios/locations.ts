@@ -1,0 +1,36 @@
+import type { Page } from 'playwright-core';
+
+import { fillField, tap } from '../../browser/pageActions';
+import type { Scenario } from '../scenario';
+
+const LARGE_TEXT = { width: 320, fontScale: 2 };
+
+async function openLyon(page: Page): Promise<void> {
+  await tap(page, 'Places', /^France,/, /^Lyon,/);
+}
+
+export const SCENARIOS: Scenario[] = [
+  { name: 'locations-typical', run: (page) => tap(page, 'Places') },
+  { name: 'locations-empty', dataset: 'none', run: (page) => tap(page, 'Places') },
+  { name: 'locations-many', dataset: 'large', run: (page) => tap(page, 'Places') },
+  { name: 'locations-large-text', ...LARGE_TEXT, run: (page) => tap(page, 'Places') },
+  { name: 'locations-by-distance', run: (page) => tap(page, 'Places', 'Sort by distance') },
+  { name: 'locations-country', run: (page) => tap(page, 'Places', /^France,/) },
+  { name: 'locations-city', run: openLyon },
+  { name: 'locations-city-large-text', ...LARGE_TEXT, run: openLyon },
+  {
+    name: 'locations-rename',
+    async run(page) {
+      await openLyon(page);
+      await tap(page, 'Rename');
+    },
+  },
+  {
+    name: 'locations-home-city',
+    dataset: 'large',
+    async run(page) {
+      await tap(page, 'Places', 'Sort by distance');
+      await fillField(page, 'City', 'Man');
+    },
+  },
+];

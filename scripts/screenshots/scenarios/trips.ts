@@ -1,0 +1,59 @@
+import type { Page } from 'playwright-core';
+
+import { fillField, tap } from '../../browser/pageActions';
+import type { Scenario } from '../scenario';
+
+const LARGE_TEXT = { width: 320, fontScale: 2 };
+
+async function openNextTrip(page: Page): Promise<void> {
+  await tap(page, 'Places', /^Next trip/);
+}
+
+async function enterDestination(page: Page, city: string, country = ''): Promise<void> {
+  await tap(page, 'Places', 'Plan a trip');
+  await fillField(page, 'Country', country);
+  await fillField(page, 'City', city);
+}
+
+async function saveTrip(page: Page, city: string, country: string): Promise<void> {
+  await enterDestination(page, city, country);
+  await tap(page, 'First day', /\b14 January/, 'Save');
+}
+
+export const SCENARIOS: Scenario[] = [
+  { name: 'trip-typical', run: openNextTrip },
+  { name: 'trip-large-text', ...LARGE_TEXT, run: openNextTrip },
+  {
+    name: 'trip-met',
+    async run(page) {
+      await openNextTrip(page);
+      await tap(page, /^We met/);
+    },
+  },
+  { name: 'trip-ambiguous-city', run: (page) => saveTrip(page, 'Springfield', 'USA') },
+  { name: 'trip-unknown-village', run: (page) => saveTrip(page, 'Saint-Véran', 'France') },
+  {
+    name: 'trip-list',
+    async run(page) {
+      await saveTrip(page, 'Lisbon', 'Portugal');
+      await tap(page, 'More actions', 'All trips');
+    },
+  },
+  {
+    name: 'trip-on-today',
+    async run(page) {
+      await saveTrip(page, 'Lisbon', 'Portugal');
+      await tap(page, 'Back', 'Today');
+    },
+  },
+  { name: 'trip-editor-suggestions', run: (page) => enterDestination(page, 'Li') },
+  { name: 'trip-editor-ambiguous-city', run: (page) => enterDestination(page, 'Portland', 'USA') },
+  { name: 'trip-editor-errors', run: (page) => tap(page, 'Places', 'Plan a trip', 'Save') },
+  {
+    name: 'trip-editor-filled',
+    async run(page) {
+      await openNextTrip(page);
+      await tap(page, 'Edit trip');
+    },
+  },
+];

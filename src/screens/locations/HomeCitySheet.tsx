@@ -1,0 +1,75 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/overlays/Sheet';
+import { useSheetCloseGuard } from '../../components/overlays/sheetContext';
+import { Text } from '../../components/Text';
+import { resolveLocation } from '../../domain/locations/resolveLocation';
+import { updateSettings } from '../../store/actions/settings';
+import { useStore, useStoreState } from '../../store/storeContext';
+import { LocationFields } from './LocationFields';
+
+interface HomeCitySheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function HomeCitySheet({ isOpen, onClose }: HomeCitySheetProps): ReactElement {
+  return (
+    <Sheet isOpen={isOpen} title="Home city" onClose={onClose}>
+      <HomeCityForm onDone={onClose} />
+    </Sheet>
+  );
+}
+
+function HomeCityForm({ onDone }: { onDone: () => void }): ReactElement {
+  const store = useStore();
+  const { homeCity, homeCountry } = useStoreState((state) => state.data.settings);
+  const savedLocation = { city: homeCity ?? '', country: homeCountry ?? '' };
+  const [location, setLocation] = useState(savedLocation);
+  const [error, setError] = useState<string>();
+  useSheetCloseGuard(
+    location.city !== savedLocation.city || location.country !== savedLocation.country,
+  );
+
+  function saveHomeCity(city: string | null, country: string | null): void {
+    updateSettings(store, { homeCity: city, homeCountry: country });
+    onDone();
+  }
+
+  function submitForm(): void {
+    const message = getHomeCityError(location);
+    setError(message);
+    if (!message) saveHomeCity(location.city.trim(), location.country.trim() || null);
+  }
+
+  return (
+    <>
+      <Text variant="secondary">
+        Distances are measured from here. Keeper never asks for your location.
+      </Text>
+      <LocationFields
+        {...location}
+        cityError={error}
+        onChange={(changedLocation) => {
+          setLocation(changedLocation);
+          setError(undefined);
+        }}
+      />
+      <Button title="Save" onPress={submitForm} />
+      {homeCity !== null && (
+        <Button title="Remove home city" variant="plain" onPress={() => saveHomeCity(null, null)} />
+      )}
+    </>
+  );
+}
+
+/** A home city serves only to measure distance, so it must be one that the dataset resolves. */
+function getHomeCityError(location: { city: string; country: string }): string | undefined {
+  const { city, candidates, countryKey, country } = resolveLocation(location);
+  if (city) return undefined;
+  if (location.city.trim() === '') return 'City is required';
+  if (countryKey && !country) return 'Keeper doesn’t know that country. Check its spelling.';
+  if (candidates.length > 1) return 'Choose one of the cities below';
+  return 'Keeper doesn’t know this place. Try the nearest large city.';
+}

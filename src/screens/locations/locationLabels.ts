@@ -1,0 +1,47 @@
+import { formatCount, formatPersonCount } from '../../domain/formatting/formatCount';
+import type { LocalePreferences } from '../../domain/formatting/localePreferences';
+import { formatDistance } from '../../domain/locations/distance';
+import {
+  type CountryGroup,
+  isNamedGroup,
+  NO_LOCATION_KEY,
+} from '../../domain/locations/groupPeopleByLocation';
+
+export const NO_LOCATIONS_MESSAGE = "Add a city to someone's profile to see them here.";
+
+const MAX_LISTED_CITY_COUNT = 2;
+
+/** Joins the parts that are present with a middle dot. */
+export function joinLabels(...parts: (string | null | false | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** "128 people in 31 cities and 14 countries". People without a location are not counted. */
+export function formatLocationSummary(groups: readonly CountryGroup[]): string {
+  const locatedGroups = groups.filter(({ key }) => key !== NO_LOCATION_KEY);
+  const personCount = locatedGroups.reduce((count, group) => count + group.personCount, 0);
+  const cityCount = locatedGroups.flatMap(({ cities }) => cities).filter(isNamedGroup).length;
+  const countryCount = locatedGroups.filter(isNamedGroup).length;
+  const parts = [
+    cityCount > 0 && formatCount(cityCount, 'city', 'cities'),
+    countryCount > 0 && formatCount(countryCount, 'country', 'countries'),
+  ];
+  return `${formatPersonCount(personCount)} in ${parts.filter(Boolean).join(' and ')}`;
+}
+
+/** "Paris, Lyon +3" */
+export function formatCityNames({ cities }: CountryGroup): string {
+  const names = cities.filter(isNamedGroup).map(({ name }) => name);
+  const listedNames = names.slice(0, MAX_LISTED_CITY_COUNT).join(', ');
+  const unlistedCount = names.length - MAX_LISTED_CITY_COUNT;
+  return unlistedCount > 0 ? `${listedNames} +${unlistedCount}` : listedNames;
+}
+
+/** "740 km away", or "Home" for a distance of zero. */
+export function formatHomeDistance(
+  distanceKm: number | null,
+  unit: LocalePreferences['distanceUnit'],
+): string | null {
+  if (distanceKm === null) return null;
+  return distanceKm === 0 ? 'Home' : `${formatDistance(distanceKm, unit)} away`;
+}
