@@ -13,9 +13,17 @@ import { deviceFileSharing } from './files/deviceFileSharing';
 import { deviceFileStorage } from './files/deviceFileStorage';
 import { devicePhotoEncoder } from './photos/devicePhotoEncoder';
 import { devicePhotoPicker } from './photos/devicePhotoPicker';
+import { deleteLeftoverPhotos } from './photos/temporaryPhotos';
 
-/** Returns the services whose native modules are part of the Expo SDK. */
+/** Returns the services whose native modules are part of the Expo SDK. Call it once, at start. */
 export function createExpoSdkServices(): Omit<Services, 'notificationScheduler'> {
+  try {
+    deleteLeftoverPhotos();
+  } catch (error) {
+    // A failed clean-up must not stop the app. The next start tries again.
+    console.warn('deleteLeftoverPhotos failed', error);
+  }
+
   return {
     appLifecycle: deviceAppLifecycle,
     clock: deviceClock,

@@ -3,7 +3,6 @@ import { Platform } from 'react-native';
 
 import { createTaskRunner } from '../../domain/tasks/taskRunner';
 import type { DeviceContact, DeviceContacts } from '../../services/deviceContacts';
-import { moveToTemporaryPhotos } from '../photos/temporaryPhotos';
 import { loadGroupNames } from './loadGroupNames';
 import { type SystemContact, toDeviceContact } from './toDeviceContact';
 
@@ -35,12 +34,6 @@ async function readPage(offset: number): Promise<(SystemContact | null)[]> {
   }
 }
 
-/** A thumbnail is a file in the library's cache. An Android image is a URI of the address book. */
-async function moveThumbnail(contact: SystemContact): Promise<SystemContact> {
-  if (!contact.thumbnail) return contact;
-  return { ...contact, thumbnail: await moveToTemporaryPhotos(contact.thumbnail) };
-}
-
 export const deviceContacts: DeviceContacts = {
   async requestAccess() {
     const { granted, accessPrivileges } = await requestPermissionsAsync();
@@ -59,13 +52,8 @@ export const deviceContacts: DeviceContacts = {
 
     for (let offset = 0; offset < totalCount; offset += PAGE_SIZE) {
       for (const contact of await readPage(offset)) {
-        if (contact) {
-          contacts.push(
-            toDeviceContact(await moveThumbnail(contact), groupNames.get(contact.id) ?? []),
-          );
-        } else {
-          unreadableCount += 1;
-        }
+        if (contact) contacts.push(toDeviceContact(contact, groupNames.get(contact.id) ?? []));
+        else unreadableCount += 1;
       }
       await runner.yieldNow(Math.min(1, (offset + PAGE_SIZE) / totalCount));
     }

@@ -19,11 +19,11 @@ async function pickDirectory(): Promise<Directory | null> {
   }
 }
 
-/** Returns `fileName`, or a numbered form such as `backup (1).json` when that name is taken. */
+/** Returns `fileName`, or a numbered form such as `backup-2.json` when that name is taken. */
 function findUnusedName(directory: Directory, fileName: string): string {
   let name = fileName;
-  for (let copyNumber = 1; new File(directory, name).exists; copyNumber += 1) {
-    name = fileName.replace(/(\.[^.]+)?$/, ` (${copyNumber})$1`);
+  for (let copyNumber = 2; new File(directory, name).exists; copyNumber += 1) {
+    name = fileName.replace(/(\.[^.]+)?$/, `-${copyNumber}$1`);
   }
   return name;
 }

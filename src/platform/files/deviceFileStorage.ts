@@ -1,6 +1,7 @@
 import { File, FileMode, Paths } from 'expo-file-system';
 
 import type { FileLocation, FileStorage, FileWriter } from '../../services/fileStorage';
+import { deleteAllTemporaryPhotos } from '../photos/temporaryPhotos';
 import { deleteIfExists, resolveDirectory, resolveFile, resolveWritableFile } from './storagePaths';
 
 async function openWriter(location: FileLocation): Promise<FileWriter> {
@@ -54,5 +55,8 @@ export const deviceFileStorage: FileStorage = {
   moveFile: async (source, destination) =>
     resolveFile(source).move(resolveWritableFile(destination)),
   deleteFile: async (location) => deleteIfExists(resolveFile(location)),
-  clearDirectory: async (directory) => deleteIfExists(resolveDirectory(directory)),
+  async clearDirectory(directory) {
+    deleteIfExists(resolveDirectory(directory));
+    if (directory === 'cache') deleteAllTemporaryPhotos();
+  },
 };

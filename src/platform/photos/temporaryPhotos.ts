@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { Directory, File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 import { deleteIfExists, ensureDirectory, resolveDirectory } from '../files/storagePaths';
 
@@ -22,4 +22,19 @@ export async function moveToTemporaryPhotos(uri: string): Promise<string> {
 /** Does nothing for a `uri` that did not come from `moveToTemporaryPhotos`. */
 export function deleteTemporaryPhoto(uri: string): void {
   if (uri.startsWith(resolveTemporaryDirectory().uri)) deleteIfExists(new File(uri));
+}
+
+/**
+ * Deletes the copies that outlive their use: the thumbnails that expo-contacts writes on iOS, and
+ * those of an interrupted edit. It keeps the picker's directory, which may hold a pending result.
+ */
+export function deleteLeftoverPhotos(): void {
+  deleteIfExists(resolveTemporaryDirectory());
+  deleteIfExists(new Directory(Paths.cache, 'Contacts'));
+  deleteIfExists(new Directory(Paths.cache, 'ImageManipulator'));
+}
+
+export function deleteAllTemporaryPhotos(): void {
+  deleteLeftoverPhotos();
+  deleteIfExists(new Directory(Paths.cache, 'ImagePicker'));
 }
