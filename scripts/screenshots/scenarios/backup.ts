@@ -81,7 +81,7 @@ export const SCENARIOS: Scenario[] = [
     name: 'backup-import-done',
     dataset: 'none',
     async run(page) {
-      await importText(page, BACKUP_TEXT);
+      await importText(page, BACKUP_TEXT.replace('"dark"', '"system"'));
       await tap(page, 'Restore backup');
       await findControl(page, 'Done').waitFor();
     },

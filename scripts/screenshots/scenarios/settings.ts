@@ -18,7 +18,7 @@ export const SCENARIOS: Scenario[] = [
     name: 'settings-large-text',
     width: 320,
     fontScale: 2,
-    run: (page) => scrollSettings(page, 750),
+    run: (page) => scrollSettings(page, 1750),
   },
   {
     name: 'settings-interval-error',

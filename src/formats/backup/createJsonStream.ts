@@ -1,12 +1,9 @@
-import { JSONParser, type ParsedTokenInfo, TokenType } from '@streamparser/json';
+import { type ParsedTokenInfo, TokenParser, TokenType } from '@streamparser/json';
 
 import { InvalidBackupError, NewerBackupError } from '../../domain/backup/backupErrors';
 import { BACKUP_LIMITS } from '../../domain/backup/backupLimits';
 import { TRUNCATED_FILE_REASON } from './checkFileEnds';
-
-// Without a buffer, the tokenizer decodes each run of non-ASCII bytes separately, and drops a
-// U+FEFF at the start of a run as a byte order mark. This size exceeds every text field.
-const STRING_BUFFER_SIZE = 64 * 1024;
+import { createBackupTokenizer } from './createBackupTokenizer';
 
 export interface JsonStreamListener {
   /** Called when the top-level property `key` turns out to be an array. */
@@ -22,13 +19,13 @@ export interface JsonStream {
 
 /** Parses one JSON object in chunks. Throws `InvalidBackupError` for bad syntax or deep nesting. */
 export function createJsonStream(paths: string[], listener: JsonStreamListener): JsonStream {
-  const parser = new JSONParser({ paths, keepStack: false, stringBufferSize: STRING_BUFFER_SIZE });
+  const parser = new TokenParser({ paths, keepStack: false });
   let depth = 0;
   let topLevelKey = '';
   let isKeyExpected = true;
 
   parser.onValue = ({ value }) => listener.onValue(topLevelKey, value);
-  parser.onToken = (tokenInfo) => {
+  const tokenizer = createBackupTokenizer((tokenInfo) => {
     if (depth === 1) trackTopLevelToken(tokenInfo);
     const { token } = tokenInfo;
     if (token === TokenType.LEFT_BRACE || token === TokenType.LEFT_BRACKET) depth += 1;
@@ -38,7 +35,8 @@ export function createJsonStream(paths: string[], listener: JsonStreamListener):
         `Its contents are nested more than ${BACKUP_LIMITS.nestingDepth} levels deep.`,
       );
     }
-  };
+    parser.write(tokenInfo);
+  });
 
   function trackTopLevelToken({ token, value }: ParsedTokenInfo): void {
     if (isKeyExpected) topLevelKey = String(value);
@@ -47,16 +45,19 @@ export function createJsonStream(paths: string[], listener: JsonStreamListener):
   }
 
   return {
-    write(bytes) {
-      try {
-        parser.write(bytes);
-      } catch (error) {
-        if (error instanceof InvalidBackupError || error instanceof NewerBackupError) throw error;
-        throw new InvalidBackupError('Part of it is damaged, or isn’t JSON in UTF-8.');
-      }
-    },
+    write: (bytes) => convertSyntaxErrors(() => tokenizer.write(bytes)),
     end() {
       if (!parser.isEnded) throw new InvalidBackupError(TRUNCATED_FILE_REASON);
+      convertSyntaxErrors(() => tokenizer.end());
     },
   };
+}
+
+function convertSyntaxErrors(parseInput: () => void): void {
+  try {
+    parseInput();
+  } catch (error) {
+    if (error instanceof InvalidBackupError || error instanceof NewerBackupError) throw error;
+    throw new InvalidBackupError('Part of it is damaged, or isn’t JSON in UTF-8.');
+  }
 }

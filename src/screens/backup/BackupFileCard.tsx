@@ -6,6 +6,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { type BackupContents, formatBackupContents } from '../../domain/backup/backupContents';
+import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 
 interface BackupFileCardProps {
   fileName: string;
@@ -14,12 +15,13 @@ interface BackupFileCardProps {
 }
 
 export function BackupFileCard({ fileName, contents, detail }: BackupFileCardProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   return (
     <ListGroup>
       <ListRow
         title={fileName}
         subtitle={formatBackupContents(contents)}
-        leading={<IconBadge icon={FileCheck} tint="teal" size={44} />}
+        leading={!isNarrow && <IconBadge icon={FileCheck} tint="teal" size={44} />}
       >
         <Text variant="secondary">{detail}</Text>
       </ListRow>

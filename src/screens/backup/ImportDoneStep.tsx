@@ -28,7 +28,7 @@ export function ImportDoneStep({ contents, onDone }: ImportDoneStepProps): React
     icon: Check,
     tint: 'green',
     title: 'Backup imported',
-    message: `Keeper now holds ${formatBackupContents(contents)}.`,
+    message: `Keeper now holds\n${formatBackupContents(contents)}.`,
   } as const;
   const status = hasWriteFailed ? UNSAVED_STATUS : savedStatus;
   useAnnouncement(status.title);

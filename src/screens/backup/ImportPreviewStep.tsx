@@ -24,7 +24,7 @@ const MODE_OPTIONS = [
   {
     value: 'merge',
     title: 'Merge',
-    subtitle: 'Keep both. Where they differ, the newer one stays.',
+    subtitle: 'Keep both. The newer edit wins.',
   },
   { value: 'replace', title: 'Replace all data', subtitle: 'Keep only what’s in the backup.' },
 ] as const;

@@ -1,17 +1,20 @@
 import Users from 'lucide-react-native/icons/users';
 import { memo, type ReactElement } from 'react';
 
+import { AvatarStack } from '../../components/AvatarStack';
 import { IconBadge } from '../../components/IconBadge';
 import { AVATAR_DIVIDER_INSET, ListGroupItem } from '../../components/ListGroupItem';
 import { ListRow } from '../../components/ListRow';
 import type { Circle } from '../../domain/circles/circle';
 import { formatContactInterval } from '../../domain/formatting/durations';
 import { formatPersonCount } from '../../domain/formatting/formatCount';
+import type { Person } from '../../domain/people/person';
 import { getTintNameForColor } from '../../theme/tints';
+import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 
 interface CircleRowProps {
   circle: Circle;
-  memberCount: number;
+  members?: readonly Person[];
   isFirst: boolean;
   isLast: boolean;
   onPress: (circle: Circle) => void;
@@ -19,16 +22,18 @@ interface CircleRowProps {
 
 export const CircleRow = memo(function CircleRow({
   circle,
-  memberCount,
+  members = [],
   onPress,
   ...position
 }: CircleRowProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   return (
     <ListGroupItem dividerInset={AVATAR_DIVIDER_INSET} {...position}>
       <ListRow
         title={circle.name}
-        subtitle={describeCircle(circle, memberCount)}
+        subtitle={describeCircle(circle, members.length)}
         leading={<IconBadge icon={Users} tint={getTintNameForColor(circle.color)} size={44} />}
+        trailing={!isNarrow && <AvatarStack people={members} />}
         hasChevron
         onPress={() => onPress(circle)}
       />

@@ -10,7 +10,7 @@ import { Sheet } from '../../components/overlays/Sheet';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import type { Circle } from '../../domain/circles/circle';
-import { countCircleMembers } from '../../domain/circles/countCircleMembers';
+import { groupPeopleByCircleId } from '../../domain/circles/groupPeopleByCircleId';
 import { useStoreState } from '../../store/storeContext';
 import { spacing } from '../../theme/metrics';
 import type { ScreenProps } from '../routes';
@@ -20,7 +20,7 @@ import { CircleRow } from './CircleRow';
 export function CirclesScreen({ navigation }: ScreenProps<'Circles'>): ReactElement {
   const circles = useStoreState(({ data }) => data.circles);
   const people = useStoreState(({ data }) => data.people);
-  const memberCounts = useMemo(() => countCircleMembers(people), [people]);
+  const membersByCircleId = useMemo(() => groupPeopleByCircleId(people), [people]);
   const [editedCircle, setEditedCircle] = useState<Circle | 'new' | null>(null);
   const closeEditor = (): void => setEditedCircle(null);
 
@@ -36,13 +36,13 @@ export function CirclesScreen({ navigation }: ScreenProps<'Circles'>): ReactElem
         ListHeaderComponent={
           <LargeTitle
             title="Circles"
-            subtitle="Group your people, and choose how often you’d like to be in touch with each group."
+            subtitle="Group your people, and choose how often to be in touch."
           />
         }
         renderItem={({ item: circle, index }) => (
           <CircleRow
             circle={circle}
-            memberCount={memberCounts.get(circle.id) ?? 0}
+            members={membersByCircleId.get(circle.id)}
             isFirst={index === 0}
             isLast={index === circles.length - 1}
             onPress={setEditedCircle}

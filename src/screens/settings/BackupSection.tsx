@@ -23,12 +23,12 @@ export function BackupSection(): ReactElement {
   const lastExport = useStoreState(({ deviceState }) => deviceState.lastExport);
 
   return (
-    <Section title="Backup">
+    <Section title="Your data">
       <Notice
         icon={Lock}
         tint="green"
         title="Everything stays on this phone"
-        message="Your people and photos are left out of your phone’s cloud backup too. To change phones, export a backup and import it on the new one."
+        message="It’s left out of your phone’s cloud backup too. To change phones, export a backup and import it on the new one."
       />
       <ListGroup dividerInset={BADGE_DIVIDER_INSET}>
         <SettingsLinkRow

@@ -20,9 +20,9 @@ export function SettingsScreen(): ReactElement {
     <Screen>
       <ScrollContent ref={scrollRef}>
         <TabTitle title="Settings" />
+        <BackupSection />
         <PeopleSection />
         <RemindersSection />
-        <BackupSection />
         <GeneralSection />
         <ListGroup>
           <EraseDataRow />
