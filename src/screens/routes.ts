@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { PersonForm } from '../domain/personForm/personForm';
+
 export type TabParamList = {
   Today: undefined;
   People: undefined;
@@ -25,7 +27,12 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   PersonDetail: { personId: string };
   /** Without `personId` it adds a person, optionally starting from `initialName`. */
-  PersonEditor: { personId?: string; section?: PersonEditorSection; initialName?: string };
+  PersonEditor: {
+    personId?: string;
+    section?: PersonEditorSection;
+    initialName?: string;
+    restoredForm?: PersonForm;
+  };
   PhotoViewer: { personId: string };
   OverduePeople: undefined;
   Country: { countryKey: string };

@@ -1,13 +1,27 @@
 import { putPeople, removePeople } from '../../domain/data/mutations';
 import { formatPersonCount } from '../../domain/formatting/formatCount';
 import { createPerson, type Person, type PersonFields } from '../../domain/people/person';
+import type { EditedPersonFields } from '../../domain/personForm/parsePersonForm';
 import { applyChange, applyUndoableChange, getTimestamp } from '../changes';
 import type { Store } from '../store';
 
-export function addPerson(store: Store, fields: Partial<PersonFields>): Person {
-  const person = createPerson(store.services.idGenerator.createId(), fields, getTimestamp(store));
+export function addPerson(
+  store: Store,
+  fields: Partial<PersonFields>,
+  personId = store.services.idGenerator.createId(),
+): Person {
+  const person = createPerson(personId, fields, getTimestamp(store));
   applyChange(store, putPeople(store.state.data, [person]));
   return person;
+}
+
+/** Updates the person with `personId`, or adds one with that id. */
+export function savePerson(store: Store, personId: string, fields: EditedPersonFields): void {
+  const { people, circles } = store.state.data;
+  // An Undo can remove a circle while the editor is open.
+  const circleIds = fields.circleIds.filter((id) => circles.some((circle) => circle.id === id));
+  if (people.has(personId)) updatePeople(store, [personId], () => ({ ...fields, circleIds }));
+  else addPerson(store, { ...fields, circleIds }, personId);
 }
 
 /** Merges the result of `getFields` into each person. With `undoMessage`, shows an Undo toast. */

@@ -1,0 +1,5 @@
+export interface BulkEditProps {
+  personIds: readonly string[];
+  /** Called once the edit is applied. */
+  onDone: () => void;
+}

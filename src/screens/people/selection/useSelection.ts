@@ -1,0 +1,44 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
+
+import { useAndroidBackButton } from '../../../components/useAndroidBackButton';
+import { useStore, useStoreState } from '../../../store/storeContext';
+
+export interface Selection {
+  /** `null` outside selection mode. It holds only people who still exist. */
+  selectedIds: ReadonlySet<string> | null;
+  /** Enters selection mode with exactly these people selected. */
+  selectPeople(personIds: readonly string[]): void;
+  togglePerson(personId: string): void;
+  endSelection(): void;
+}
+
+export function useSelection(): Selection {
+  const { haptics } = useStore().services;
+  const people = useStoreState((state) => state.data.people);
+  const [chosenIds, setChosenIds] = useState<ReadonlySet<string> | null>(null);
+  const selectedIds = useMemo(
+    () => chosenIds && new Set([...chosenIds].filter((id) => people.has(id))),
+    [chosenIds, people],
+  );
+  const endSelection = useCallback(() => setChosenIds(null), []);
+  const togglePerson = useCallback(
+    (personId: string) => {
+      haptics.playFeedback('selection');
+      setChosenIds((ids) => {
+        const nextIds = new Set(ids);
+        if (!nextIds.delete(personId)) nextIds.add(personId);
+        return nextIds;
+      });
+    },
+    [haptics],
+  );
+  useAndroidBackButton(useIsFocused() && chosenIds !== null, endSelection);
+
+  return {
+    selectedIds,
+    selectPeople: (personIds) => setChosenIds(new Set(personIds)),
+    togglePerson,
+    endSelection,
+  };
+}

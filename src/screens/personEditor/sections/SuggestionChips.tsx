@@ -1,0 +1,30 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+
+import { Chip } from '../../../components/Chip';
+import { ChipGroup } from '../../../components/ChipGroup';
+
+interface SuggestionChipsProps {
+  suggestions: readonly string[];
+  onSelect: (suggestion: string) => void;
+}
+
+export function SuggestionChips({
+  suggestions,
+  onSelect,
+}: SuggestionChipsProps): ReactElement | null {
+  if (suggestions.length === 0) return null;
+  return (
+    <ChipGroup>
+      {suggestions.map((suggestion) => (
+        <Chip
+          key={suggestion}
+          title={suggestion}
+          label={`Use ${suggestion}`}
+          icon={Plus}
+          onPress={() => onSelect(suggestion)}
+        />
+      ))}
+    </ChipGroup>
+  );
+}
