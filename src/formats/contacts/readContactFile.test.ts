@@ -93,6 +93,11 @@ describe('text encodings', () => {
     expect((await readFirstContact(bytes)).name).toBe('Zoé Müller');
   });
 
+  test('decodes the code page that a vCard declares', async () => {
+    const bytes = Buffer.from(buildVCard('FN;CHARSET=windows-1251:\xc8\xe2\xe0\xed'), 'latin1');
+    expect((await readFirstContact(bytes)).name).toBe('Иван');
+  });
+
   test('decodes Latin-1 whose first non-ASCII byte is far into the file', async () => {
     const { contacts } = await readContacts(
       Buffer.from(buildVCard('FN:Mara').repeat(2000) + card, 'latin1'),

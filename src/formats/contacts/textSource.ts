@@ -9,6 +9,8 @@ const CHUNK_BYTE_COUNT = 32 * 1024;
 const SAMPLE_BYTE_COUNT = 2048;
 /** chardet gives about this confidence to any encoding that the sample merely does not violate. */
 const BASELINE_CONFIDENCE = 10;
+/** Outlook names its code page on each property that needs it. */
+const VCARD_CHARSET_PATTERN = /;CHARSET=(?!UTF|US-ASCII)([\w-]+)/i;
 const LINE_BREAK_PATTERN = /\r{1,2}\n|\r/g;
 const TRAILING_CARRIAGE_RETURN_PATTERN = /\r{0,2}$/;
 
@@ -96,8 +98,7 @@ function findLastCharacterBoundary(bytes: Uint8Array): number {
 }
 
 function createDecoder(sample: Uint8Array): TextDecoder {
-  const [match] = analyse(sample);
-  const encoding = match && match.confidence > BASELINE_CONFIDENCE ? match.name : 'windows-1252';
+  const encoding = findDeclaredEncoding(sample) ?? detectEncoding(sample);
   try {
     return new TextDecoder(encoding);
   } catch {
@@ -105,4 +106,13 @@ function createDecoder(sample: Uint8Array): TextDecoder {
       `Keeper can’t read text saved as ${encoding}. Save the file again as UTF-8.`,
     );
   }
+}
+
+function findDeclaredEncoding(sample: Uint8Array): string | undefined {
+  return VCARD_CHARSET_PATTERN.exec(new TextDecoder().decode(sample))?.[1];
+}
+
+function detectEncoding(sample: Uint8Array): string {
+  const [match] = analyse(sample);
+  return match && match.confidence > BASELINE_CONFIDENCE ? match.name : 'windows-1252';
 }

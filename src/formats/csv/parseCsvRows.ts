@@ -8,7 +8,8 @@ export interface CsvRow {
   isMalformed: boolean;
 }
 
-const BATCH_LENGTH = 16 * 1024;
+const MIN_BATCH_LENGTH = 16;
+const MAX_BATCH_LENGTH = 8 * 1024;
 /** A quoted cell that is still open after this many characters is taken as malformed. */
 const MAX_ROW_LENGTH = 256 * 1024;
 const ENCLOSING_QUOTES_PATTERN = /^"([^"]*)"$/;
@@ -23,12 +24,20 @@ export function* parseCsvRows(
 ): Generator<{ rows: CsvRow[]; progress: number }> {
   let startIndex = 0;
   let rowNumber = 0;
+  let batchLength = MIN_BATCH_LENGTH;
   while (startIndex < text.length) {
-    let batch = parseBatch(text, startIndex, BATCH_LENGTH, delimiter);
-    if (batch.records.length === 0)
-      batch = parseBatch(text, startIndex, MAX_ROW_LENGTH, delimiter, 1);
+    let batch = parseBatch(text, startIndex, batchLength, delimiter);
+    for (
+      let length = 2 * batchLength;
+      batch.isInOpenCell && length <= MAX_ROW_LENGTH;
+      length *= 2
+    ) {
+      batch = parseBatch(text, startIndex, length, delimiter);
+    }
     const isMalformed = batch.records.length === 0;
     if (isMalformed) batch = splitLine(text, startIndex, delimiter);
+    // A malformed row costs a scan of its whole batch, so batches start small again after one.
+    batchLength = isMalformed ? MIN_BATCH_LENGTH : Math.min(2 * batchLength, MAX_BATCH_LENGTH);
 
     const rows = batch.records
       .map((cells, index) => ({ number: rowNumber + index + 1, cells, isMalformed }))
@@ -43,16 +52,12 @@ interface Batch {
   records: string[][];
   /** The index at which the next record starts. */
   endIndex: number;
+  /** The first record has a quoted cell that does not close within the parsed characters. */
+  isInOpenCell?: boolean;
 }
 
 /** Parses about `length` characters, and stops before the first record with a quoting error. */
-function parseBatch(
-  text: string,
-  startIndex: number,
-  length: number,
-  delimiter: string,
-  maxRecordCount = Infinity,
-): Batch {
+function parseBatch(text: string, startIndex: number, length: number, delimiter: string): Batch {
   const input = text.slice(startIndex, findLineEnd(text, startIndex + length) + 1);
   const batch: Batch = { records: [], endIndex: startIndex };
   Papa.parse<string[]>(input, {
@@ -61,7 +66,8 @@ function parseBatch(
     step({ data, errors, meta }, parser) {
       // papaparse reports one empty record after the final line break.
       const isPastEnd = batch.endIndex === startIndex + input.length;
-      if (errors.length > 0 || isPastEnd || batch.records.length === maxRecordCount) {
+      if (errors.length > 0 || isPastEnd) {
+        batch.isInOpenCell = batch.records.length === 0 && errors[0]?.code === 'MissingQuotes';
         parser.abort();
         return;
       }

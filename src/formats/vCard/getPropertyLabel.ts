@@ -2,14 +2,14 @@ import { capitalize } from '../contacts/capitalize';
 import type { VCardProperty } from './parseProperty';
 
 /** The first matching pattern gives the label. */
-const LABELS_BY_TYPE: [pattern: RegExp, label: string][] = [
-  [/\bfax\b/, 'Fax'],
-  [/\bpager\b/, 'Pager'],
-  [/\b(?:cell|mobile|iphone)\b/, 'Mobile'],
-  [/\bhome\b/, 'Home'],
-  [/\bwork\b/, 'Work'],
-  [/\bmain\b/, 'Main'],
-  [/\bother\b/, 'Other'],
+const TYPE_LABELS = [
+  { pattern: /\bfax\b/, label: 'Fax' },
+  { pattern: /\bpager\b/, label: 'Pager' },
+  { pattern: /\b(?:cell|mobile|iphone)\b/, label: 'Mobile' },
+  { pattern: /\bhome\b/, label: 'Home' },
+  { pattern: /\bwork\b/, label: 'Work' },
+  { pattern: /\bmain\b/, label: 'Main' },
+  { pattern: /\bother\b/, label: 'Other' },
 ];
 const CUSTOM_TYPE_PATTERN = /(?:^|,)x-([^,]+)/;
 const APPLE_LABEL_PATTERN = /^_\$!<(.*)>!\$_$/;
@@ -23,10 +23,8 @@ export function getPropertyLabel(
   const groupLabel = group === undefined ? undefined : labelsByGroup.get(group);
   if (groupLabel !== undefined) return unwrapAppleLabel(groupLabel);
   if (types === '') return '';
-  for (const [pattern, label] of LABELS_BY_TYPE) {
-    if (pattern.test(types)) return label;
-  }
-  return capitalize(CUSTOM_TYPE_PATTERN.exec(types)?.[1] ?? '');
+  const standardLabel = TYPE_LABELS.find(({ pattern }) => pattern.test(types))?.label;
+  return standardLabel ?? capitalize(CUSTOM_TYPE_PATTERN.exec(types)?.[1] ?? '');
 }
 
 /** `_$!<AssistantPhone>!$_` becomes "Assistant phone". */

@@ -1,6 +1,8 @@
 import ICAL from 'ical.js';
 
-import { ESCAPED_BACKSLASH_MARKER, VCARD_DESIGN } from './vCardDesign';
+import type { ContentLine } from './cardSplitter';
+import { decodeQuotedPrintable } from './decodeQuotedPrintable';
+import { ESCAPED_BACKSLASH_MARKER, VALUE_SEPARATORS, VCARD_DESIGN } from './vCardDesign';
 
 export interface VCardProperty {
   /** The first item of `values`. */
@@ -24,11 +26,36 @@ type JCardProperty = [
 
 const HAS_BARE_PARAMETER_PATTERN = /^[^:"]*;[^=;:"]*[;:]/;
 const BARE_PARAMETER_PATTERN = /;([^=;]*)(?=;|$)/g;
-const ENCODED_BYTES_PATTERN = /=[\da-f]{2}(?:=[\da-f]{2}|[ -<>-~])*/gi;
-const BYTE_PATTERN = /=[\da-f]{2}|./gi;
+/** A quoted parameter can contain a colon, and the other two mark a value that needs decoding. */
+const COMPLEX_LINE_PATTERN = /\\|^[^:]*(?:"|QUOTED-PRINTABLE)/i;
+const MAX_CACHED_HEADER_COUNT = 200;
 
-/** Throws when ical.js cannot parse the line, or when the line's CHARSET is unsupported. */
-export function parseProperty(line: string): VCardProperty {
+const emptyPropertiesByHeader = new Map<string, VCardProperty>();
+
+/**
+ * Throws when ical.js cannot parse the line, or when the line's CHARSET is unsupported. A file
+ * repeats a few headers, such as `TEL;TYPE=CELL:`, so each is parsed once for all plain values.
+ */
+export function parseProperty({ name, text }: ContentLine): VCardProperty {
+  const valueIndex = text.indexOf(':') + 1;
+  if (valueIndex === 0 || COMPLEX_LINE_PATTERN.test(text)) return parseLine(text);
+  const { types, group, parameters } = parseHeader(text.slice(0, valueIndex));
+  const separator = VALUE_SEPARATORS.get(name);
+  const value = text.slice(valueIndex);
+  const values = separator ? value.split(separator) : [value];
+  return { value: values[0] ?? '', values, types, group, parameters };
+}
+
+function parseHeader(header: string): VCardProperty {
+  const cachedProperty = emptyPropertiesByHeader.get(header);
+  if (cachedProperty) return cachedProperty;
+  if (emptyPropertiesByHeader.size === MAX_CACHED_HEADER_COUNT) emptyPropertiesByHeader.clear();
+  const property = parseLine(header);
+  emptyPropertiesByHeader.set(header, property);
+  return property;
+}
+
+function parseLine(line: string): VCardProperty {
   const standardLine = nameBareParameters(line).replaceAll('\\\\', ESCAPED_BACKSLASH_MARKER);
   const property = ICAL.parse.property(standardLine, VCARD_DESIGN) as JCardProperty;
   const parameters = property[1];
@@ -49,24 +76,4 @@ function nameBareParameters(line: string): string {
     .slice(0, colonIndex)
     .replace(BARE_PARAMETER_PATTERN, (_, type: string) => type && `;TYPE=${type}`);
   return header + line.slice(colonIndex);
-}
-
-function decodeQuotedPrintable(text: string, charset: string | undefined): string {
-  return text.replace(ENCODED_BYTES_PATTERN, (encodedText) => {
-    const bytes = Uint8Array.from(encodedText.match(BYTE_PATTERN) ?? [], (token) =>
-      token.length === 1 ? token.charCodeAt(0) : parseInt(token.slice(1), 16),
-    );
-    const decodedText = getDecoder(charset ?? 'utf-8').decode(bytes);
-    // Outlook declares no CHARSET and writes the Windows code page.
-    const isLegacyText = charset === undefined && decodedText.includes('\ufffd');
-    return isLegacyText ? getDecoder('windows-1252').decode(bytes) : decodedText;
-  });
-}
-
-const decodersByCharset = new Map<string, TextDecoder>();
-
-function getDecoder(charset: string): TextDecoder {
-  const decoder = decodersByCharset.get(charset) ?? new TextDecoder(charset);
-  decodersByCharset.set(charset, decoder);
-  return decoder;
 }

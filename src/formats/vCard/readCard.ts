@@ -37,13 +37,13 @@ export function readCard(
   // A label can follow the property that it names, so labels are read first.
   for (const line of lines) {
     if (line.name !== 'x-ablabel') continue;
-    const property = parseLine(line, draft.warnings);
+    const property = tryParseProperty(line, draft.warnings);
     if (property?.group) card.labelsByGroup.set(property.group, property.value);
   }
   for (const line of lines) {
     const readProperty = PROPERTY_READERS.get(line.name);
     if (readProperty) {
-      const property = parseLine(line, draft.warnings);
+      const property = tryParseProperty(line, draft.warnings);
       if (property) readProperty(property, card);
     } else {
       const detailName = UNSUPPORTED_DETAILS.get(line.name);
@@ -60,11 +60,11 @@ export function readCard(
   return card;
 }
 
-function parseLine({ text }: ContentLine, warnings: string[]): VCardProperty | null {
+function tryParseProperty(line: ContentLine, warnings: string[]): VCardProperty | null {
   try {
-    return parseProperty(text);
+    return parseProperty(line);
   } catch {
-    warnings.push(`The line ${quoteValue(text)} was left out: it could not be read`);
+    warnings.push(`The line ${quoteValue(line.text)} was left out: it could not be read`);
     return null;
   }
 }

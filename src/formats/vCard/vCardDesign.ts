@@ -25,8 +25,16 @@ const TEXT_TYPE = {
 /** ical.js gives this type to a property that declares none. */
 export const DEFAULT_VALUE_TYPE = 'unknown';
 
-const STRUCTURED = { defaultType: DEFAULT_VALUE_TYPE, structuredValue: ';' };
-const LIST = { defaultType: DEFAULT_VALUE_TYPE, multiValue: ',' };
+/** A semicolon separates the components of a structured value, and a comma the items of a list. */
+export const VALUE_SEPARATORS: ReadonlyMap<string, string> = new Map([
+  ['n', ';'],
+  ['adr', ';'],
+  ['org', ';'],
+  ['x-android-custom', ';'],
+  ['x-keeper-size', ';'],
+  ['categories', ','],
+  ['nickname', ','],
+]);
 
 /**
  * Tells ical.js to treat every value as text, in all vCard versions. Its own designs rewrite dates
@@ -36,13 +44,13 @@ export const VCARD_DESIGN: DesignSet = {
   propertyGroups: true,
   param: { type: { multiValue: ',' } },
   value: { [DEFAULT_VALUE_TYPE]: TEXT_TYPE, text: TEXT_TYPE, uri: TEXT_TYPE },
-  property: {
-    n: STRUCTURED,
-    adr: STRUCTURED,
-    org: STRUCTURED,
-    categories: LIST,
-    nickname: LIST,
-    'x-android-custom': STRUCTURED,
-    'x-keeper-size': STRUCTURED,
-  },
+  property: Object.fromEntries(
+    [...VALUE_SEPARATORS].map(([name, separator]) => [
+      name,
+      {
+        defaultType: DEFAULT_VALUE_TYPE,
+        ...(separator === ';' ? { structuredValue: ';' } : { multiValue: ',' }),
+      },
+    ]),
+  ),
 };

@@ -1,6 +1,95 @@
-// STUB
-import type { ScreenProps } from '../routes';
+import Users from 'lucide-react-native/icons/users';
+import { type ReactElement, useState } from 'react';
 
-export function ContactExportScreen(_props: ScreenProps<'ContactExport'>): null {
-  return null;
+import { Button } from '../../components/Button';
+import { ProgressView } from '../../components/ProgressView';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { StatusView } from '../../components/StatusView';
+import { TopBar } from '../../components/TopBar';
+import { TaskCancelledError } from '../../domain/tasks/taskRunner';
+import { type ContactExport, exportContacts } from '../../store/contactExport/exportContacts';
+import type { ExportFormat } from '../../store/contactExport/exportFormats';
+import { useStore, useStoreState } from '../../store/storeContext';
+import { FailureStep } from '../backup/FailureStep';
+import { useCancellableTask } from '../backup/useCancellableTask';
+import type { ScreenProps } from '../routes';
+import { FileReadyStep } from './FileReadyStep';
+import { FORMAT_OPTIONS } from './formatOptions';
+import { FormatStep } from './FormatStep';
+
+type ExportStep =
+  | { name: 'format' }
+  | { name: 'exporting' }
+  | { name: 'ready'; contactExport: ContactExport }
+  | { name: 'failed' };
+
+const WRITE_FAILURE = {
+  title: 'Could not create the file',
+  message: 'Storage may be full. Free up some space, then try again.',
+};
+
+export function ContactExportScreen({ navigation }: ScreenProps<'ContactExport'>): ReactElement {
+  const store = useStore();
+  const hasPeople = useStoreState(({ data }) => data.people.size > 0);
+  const [format, setFormat] = useState<ExportFormat>('vCard');
+  const [step, setStep] = useState<ExportStep>({ name: 'format' });
+  const { fraction, startTask, cancelTask } = useCancellableTask();
+  const closeScreen = (): void => navigation.goBack();
+
+  async function createFile(): Promise<void> {
+    setStep({ name: 'exporting' });
+    try {
+      setStep({ name: 'ready', contactExport: await exportContacts(store, format, startTask()) });
+    } catch (error) {
+      setStep({ name: error instanceof TaskCancelledError ? 'format' : 'failed' });
+    }
+  }
+
+  if (!hasPeople) {
+    return (
+      <Screen>
+        <TopBar onBack={closeScreen} title="Export contacts" />
+        <ScrollContent>
+          <StatusView
+            icon={Users}
+            title="Nobody to export yet"
+            message="Once you have people in Keeper, you can take them to any other app from here."
+          >
+            <Button title="Import contacts" onPress={() => navigation.replace('ContactImport')} />
+          </StatusView>
+        </ScrollContent>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen>
+      <TopBar onBack={closeScreen} title={step.name === 'format' ? undefined : 'Export contacts'} />
+      {step.name === 'format' && (
+        <FormatStep
+          format={format}
+          onChangeFormat={setFormat}
+          onExport={createFile}
+          onOpenBackup={() => navigation.replace('BackupExport')}
+        />
+      )}
+      {step.name === 'exporting' && (
+        <ScrollContent>
+          <ProgressView
+            icon={FORMAT_OPTIONS[format].icon}
+            title="Creating your file"
+            fraction={fraction}
+            onCancel={cancelTask}
+          />
+        </ScrollContent>
+      )}
+      {step.name === 'ready' && (
+        <FileReadyStep contactExport={step.contactExport} onDone={closeScreen} />
+      )}
+      {step.name === 'failed' && (
+        <FailureStep failure={WRITE_FAILURE} retryTitle="Try again" onRetry={createFile} />
+      )}
+    </Screen>
+  );
 }

@@ -98,6 +98,7 @@ async function writePeople(
     if (runner.isYieldDue()) await runner.yieldNow((index + 1) / people.length);
   }
   await writer.write(encoder.encode(text + serializer.footer));
+  await runner.yieldNow(1);
   return counts;
 }
 

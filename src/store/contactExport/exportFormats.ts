@@ -1,7 +1,9 @@
 import type { AppData } from '../../domain/data/appData';
 import type { Person } from '../../domain/people/person';
 
-export type ExportFormat = 'vCard' | 'csv' | 'iCalendar';
+export const EXPORT_FORMATS = ['vCard', 'csv', 'iCalendar'] as const;
+
+export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 
 export const EXPORT_FILE_TYPES: Record<
   ExportFormat,
