@@ -28,6 +28,18 @@ export function getLastContactDate(
     : momentDate;
 }
 
+/** Returns the day from which the contact interval counts. */
+export function getReferenceDate(
+  person: Person,
+  lastContactDate: CalendarDate | null,
+): CalendarDate {
+  return lastContactDate ?? toCalendarDate(new Date(person.createdAt));
+}
+
+export function isPersonSnoozed(person: Person, today: CalendarDate): boolean {
+  return person.snoozedUntil !== null && today < person.snoozedUntil;
+}
+
 export function getContactStatus(
   person: Person,
   data: AppData,
@@ -35,11 +47,11 @@ export function getContactStatus(
 ): ContactStatus {
   const lastContactDate = getLastContactDate(person, getMoments(data, person.id), today);
   const interval = getContactInterval(person, data);
-  const isSnoozed = person.snoozedUntil !== null && today < person.snoozedUntil;
+  const isSnoozed = isPersonSnoozed(person, today);
   if (interval.days === null || person.isArchived || person.isDeceased) {
     return { lastContactDate, interval, daysUntilDue: null, isSnoozed };
   }
-  const referenceDate = lastContactDate ?? toCalendarDate(new Date(person.createdAt));
+  const referenceDate = getReferenceDate(person, lastContactDate);
   const daysUntilDue = interval.days - countDaysBetween(referenceDate, today);
   return { lastContactDate, interval, daysUntilDue, isSnoozed };
 }

@@ -1,6 +1,51 @@
-// STUB
-import type { ScreenProps } from '../routes';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { type ReactElement, useEffect } from 'react';
+import { useSnapshot } from 'valtio';
 
-export function NotificationSettingsScreen(_props: ScreenProps<'NotificationSettings'>): null {
-  return null;
+import { Button } from '../../components/Button';
+import { LargeTitle } from '../../components/LargeTitle';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { TopBar } from '../../components/TopBar';
+import { sendTestNotification } from '../../store/notifications/notificationActions';
+import { getNotificationState } from '../../store/notifications/notificationState';
+import { syncNotifications } from '../../store/notifications/syncNotifications';
+import { useStore, useStoreState } from '../../store/storeContext';
+import type { ScreenProps } from '../routes';
+import { DigestOptions } from './DigestOptions';
+import { NotificationPreview } from './NotificationPreview';
+import { ScheduleStatus } from './ScheduleStatus';
+
+export function NotificationSettingsScreen({
+  navigation,
+}: ScreenProps<'NotificationSettings'>): ReactElement {
+  const store = useStore();
+  const isEnabled = useStoreState((state) => state.data.settings.isDigestEnabled);
+  const status = useSnapshot(getNotificationState(store).status);
+
+  // The status on this screen must not wait for the delayed synchronization.
+  useEffect(() => void syncNotifications(store), [store, isEnabled]);
+
+  return (
+    <Screen>
+      <TopBar onBack={navigation.goBack} />
+      <ScrollContent>
+        <LargeTitle
+          title="Notifications"
+          subtitle="One a day at most, and only when there’s something to say."
+        />
+        {isEnabled && <ScheduleStatus status={status} />}
+        <DigestOptions />
+        {isEnabled && <NotificationPreview />}
+        {isEnabled && status.permission === 'granted' && (
+          <Button
+            title="Send a test notification"
+            variant="secondary"
+            icon={BellRing}
+            onPress={() => void sendTestNotification(store)}
+          />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
 }

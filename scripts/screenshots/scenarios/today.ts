@@ -1,0 +1,47 @@
+import type { Page } from 'playwright-core';
+
+import { fillField, findControl, scrollBy, tap } from '../../browser/pageActions';
+import type { Scenario } from '../scenario';
+
+const END_OF_LIST_DISTANCE = 5000;
+
+async function finishOverdueList(page: Page): Promise<void> {
+  await tap(
+    page,
+    /^Talked today with Jonas/,
+    /^Talked today with Priya/,
+    /^Talked today with Sofia/,
+  );
+}
+
+async function addPerson(page: Page, name: string): Promise<void> {
+  await tap(page, 'Add your first person');
+  await fillField(page, 'Name', name);
+  await tap(page, 'Save', 'Back');
+}
+
+export const SCENARIOS: Scenario[] = [
+  { name: 'today-first-run', dataset: 'none' },
+  { name: 'today-first-run-small', dataset: 'none', width: 320, height: 660 },
+  { name: 'today-typical' },
+  { name: 'today-reach-out', run: (page) => scrollBy(page, END_OF_LIST_DISTANCE) },
+  { name: 'today-snooze-mode', run: (page) => tap(page, 'Snooze') },
+  { name: 'today-snooze-sheet', run: (page) => tap(page, 'Snooze', 'Snooze Jonas Weber') },
+  { name: 'today-caught-up', run: finishOverdueList },
+  { name: 'today-nothing-due', dataset: 'none', run: (page) => addPerson(page, 'Mara Lindqvist') },
+  { name: 'today-very-many', dataset: 'large' },
+  { name: 'today-missed', dataset: 'large', run: (page) => scrollBy(page, 640) },
+  { name: 'today-narrow', width: 320, run: (page) => scrollBy(page, END_OF_LIST_DISTANCE) },
+  { name: 'today-large-text', width: 320, fontScale: 2 },
+  {
+    name: 'today-large-text-rows',
+    width: 320,
+    fontScale: 2,
+    run: (page) => findControl(page, /^Jonas Weber/).scrollIntoViewIfNeeded(),
+  },
+  {
+    name: 'today-all-overdue',
+    dataset: 'large',
+    run: (page) => tap(page, /^See all [\d,]+ people/),
+  },
+];

@@ -1,0 +1,88 @@
+import { getContactStatus } from '../contact/contactStatus';
+import type { AppData } from '../data/appData';
+import { addDays, type CalendarDate, countDaysBetween } from '../dates/calendarDate';
+import { listEvents, type PersonEvent } from '../events/listEvents';
+import type { Person } from '../people/person';
+import { listActivePeople } from '../today/listActivePeople';
+import { type DueFollowUp, listDueFollowUps } from '../today/listDueFollowUps';
+import { type DuePerson, listDuePeople } from '../today/listDuePeople';
+
+/** What one day's digest has to say. */
+export interface DailyReminders {
+  date: CalendarDate;
+  birthdays: PersonEvent[];
+  importantDates: PersonEvent[];
+  followUps: DueFollowUp[];
+  /** The events that are `settings.advanceNoticeDays` after `date`. */
+  advanceNotices: PersonEvent[];
+  newlyOverduePeople: Person[];
+}
+
+/** Returns the days from `startDate` through `endDate` that have a reminder, in date order. */
+export function groupRemindersByDate(
+  data: AppData,
+  today: CalendarDate,
+  startDate: CalendarDate,
+  endDate: CalendarDate,
+): DailyReminders[] {
+  const { advanceNoticeDays } = data.settings;
+  const people = listActivePeople(data);
+  const days = Array.from({ length: countDaysBetween(today, endDate) + 1 }, (_, dayIndex) =>
+    createEmptyDay(addDays(today, dayIndex)),
+  );
+  const daysByDate = new Map(days.map((day) => [day.date, day]));
+  const daysByNoticeDate = new Map(days.map((day) => [addDays(day.date, advanceNoticeDays), day]));
+
+  for (const event of listEvents(people, today, addDays(endDate, advanceNoticeDays))) {
+    const day = daysByDate.get(event.date);
+    (event.label === null ? day?.birthdays : day?.importantDates)?.push(event);
+    if (advanceNoticeDays > 0 && !event.person.isDeceased) {
+      daysByNoticeDate.get(event.date)?.advanceNotices.push(event);
+    }
+  }
+  for (const followUp of listDueFollowUps(people, endDate)) {
+    daysByDate.get(followUp.date)?.followUps.push(followUp);
+  }
+  for (const duePerson of listDuePeople(data, today)) {
+    days[countDaysUntilListed(duePerson, data, today)]?.newlyOverduePeople.push(duePerson.person);
+  }
+  return days.filter((day) => day.date >= startDate && listRemindedPeople(day).length > 0);
+}
+
+/** Lists one person per reminder, so a person can appear several times. */
+export function listRemindedPeople(day: DailyReminders): Person[] {
+  return [...day.birthdays, ...day.importantDates, ...day.followUps, ...day.advanceNotices]
+    .map(({ person }) => person)
+    .concat(day.newlyOverduePeople);
+}
+
+function createEmptyDay(date: CalendarDate): DailyReminders {
+  return {
+    date,
+    birthdays: [],
+    importantDates: [],
+    followUps: [],
+    advanceNotices: [],
+    newlyOverduePeople: [],
+  };
+}
+
+/** Counts the days until the person enters the overdue list. Negative if that was before `today`. */
+function countDaysUntilListed(
+  { person, moments, daysUntilDue }: DuePerson,
+  data: AppData,
+  today: CalendarDate,
+): number {
+  let dayCount = daysUntilDue + 1;
+  if (person.snoozedUntil !== null) {
+    dayCount = Math.max(dayCount, countDaysBetween(today, person.snoozedUntil));
+  }
+  // A planned contact counts from its date, and so postpones the day.
+  const hasPlannedMoment = (moments[0]?.date ?? today) > today;
+  while (hasPlannedMoment && dayCount > 0) {
+    const remainingDays = getContactStatus(person, data, addDays(today, dayCount)).daysUntilDue;
+    if (remainingDays === null || remainingDays < 0) break;
+    dayCount += remainingDays + 1;
+  }
+  return dayCount;
+}

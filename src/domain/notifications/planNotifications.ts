@@ -1,0 +1,62 @@
+import type { AppData } from '../data/appData';
+import { addDays, type CalendarDate } from '../dates/calendarDate';
+import { type DailyReminders, groupRemindersByDate } from './groupRemindersByDate';
+import { type Digest, writeDigest } from './writeDigest';
+
+/** iOS keeps 64 pending notifications. */
+const MAX_DIGEST_COUNT = 60;
+const PLANNED_DAY_COUNT = 365;
+/** These first days keep every digest, so that distant birthdays never displace this month's. */
+const UNABRIDGED_DAY_COUNT = 31;
+const REOPEN_REQUEST = 'Open Keeper to keep your reminders coming.';
+
+export interface NotificationPlan {
+  /** At most one per day, in date order. */
+  digests: Digest[];
+  /** Every birthday through this date has a digest. */
+  scheduledThrough: CalendarDate;
+  /** Every reminder through this date has a digest. It is never after `scheduledThrough`. */
+  completeThrough: CalendarDate;
+}
+
+/**
+ * Plans a year of daily digests from `startDate`, which is `today` or later. When they exceed the
+ * limit, days with a birthday take priority, and the last digest asks the user to open the app.
+ */
+export function planNotifications(
+  data: AppData,
+  today: CalendarDate,
+  startDate: CalendarDate = today,
+): NotificationPlan {
+  const endDate = addDays(today, PLANNED_DAY_COUNT);
+  const days = groupRemindersByDate(data, today, startDate, endDate);
+  const keptDays = selectPriorityDays(days, addDays(today, UNABRIDGED_DAY_COUNT));
+  const digests = days
+    .filter((day) => keptDays.has(day))
+    .map((day) => writeDigest(day, data.settings));
+
+  const firstDroppedDay = days.find((day) => !keptDays.has(day));
+  const lastDigest = digests.at(-1);
+  if (!firstDroppedDay || !lastDigest) {
+    return { digests, scheduledThrough: endDate, completeThrough: endDate };
+  }
+  const dayBeforeDrop = addDays(firstDroppedDay.date, -1);
+  return {
+    digests: [
+      ...digests.slice(0, -1),
+      { ...lastDigest, body: `${REOPEN_REQUEST}\n${lastDigest.body}` },
+    ],
+    scheduledThrough: lastDigest.date,
+    completeThrough: dayBeforeDrop < lastDigest.date ? dayBeforeDrop : lastDigest.date,
+  };
+}
+
+function selectPriorityDays(
+  days: readonly DailyReminders[],
+  unabridgedEndDate: CalendarDate,
+): Set<DailyReminders> {
+  const hasPriority = (day: DailyReminders): boolean =>
+    day.date <= unabridgedEndDate || day.birthdays.length > 0;
+  const rankedDays = [...days.filter(hasPriority), ...days.filter((day) => !hasPriority(day))];
+  return new Set(rankedDays.slice(0, MAX_DIGEST_COUNT));
+}

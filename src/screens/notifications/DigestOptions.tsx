@@ -1,0 +1,78 @@
+import { type ReactElement, useState } from 'react';
+
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { useLocale } from '../../components/localeContext';
+import { Sheet } from '../../components/overlays/Sheet';
+import { Section } from '../../components/Section';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { SwitchRow } from '../../components/SwitchRow';
+import { Text } from '../../components/Text';
+import { formatCount } from '../../domain/formatting/formatCount';
+import { parseDigestTime } from '../../domain/notifications/digestTime';
+import { ADVANCE_NOTICE_OPTIONS } from '../../domain/settings/settings';
+import { updateSettings } from '../../store/actions/settings';
+import { useStore, useStoreState } from '../../store/storeContext';
+import { DigestTimeForm } from './DigestTimeForm';
+import { HideNamesRow } from './HideNamesRow';
+
+const ADVANCE_NOTICE_CHOICES = ADVANCE_NOTICE_OPTIONS.map((value) => ({
+  value,
+  title: value === 0 ? 'None' : formatCount(value, 'day'),
+}));
+
+/** The on/off switch, and while it is on, the time, privacy and advance notice. */
+export function DigestOptions(): ReactElement {
+  const store = useStore();
+  const { formatTime } = useLocale();
+  const settings = useStoreState((state) => state.data.settings);
+  const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
+  const { hour, minute } = parseDigestTime(settings.digestTime);
+
+  function saveTime(digestTime: string): void {
+    updateSettings(store, { digestTime });
+    setIsTimeSheetOpen(false);
+  }
+
+  return (
+    <>
+      <ListGroup>
+        <SwitchRow
+          title="Daily reminder"
+          isOn={settings.isDigestEnabled}
+          onChange={(isDigestEnabled) => updateSettings(store, { isDigestEnabled })}
+        />
+        {settings.isDigestEnabled && (
+          <ListRow
+            title="Time"
+            label={`Time, ${formatTime(hour, minute)}`}
+            trailing={<Text color="textSecondary">{formatTime(hour, minute)}</Text>}
+            hasChevron
+            onPress={() => setIsTimeSheetOpen(true)}
+          />
+        )}
+        {settings.isDigestEnabled && <HideNamesRow />}
+      </ListGroup>
+      {settings.isDigestEnabled && (
+        <Section title="Advance notice">
+          <SegmentedControl
+            label="Advance notice"
+            options={ADVANCE_NOTICE_CHOICES}
+            value={settings.advanceNoticeDays}
+            onChange={(advanceNoticeDays) => updateSettings(store, { advanceNoticeDays })}
+          />
+          <Text variant="secondary">
+            An extra mention before birthdays and important dates, in time for a card or a gift.
+          </Text>
+        </Section>
+      )}
+      <Sheet
+        isOpen={isTimeSheetOpen}
+        title="Remind me at"
+        onClose={() => setIsTimeSheetOpen(false)}
+      >
+        <DigestTimeForm initialTime={settings.digestTime} onSave={saveTime} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import { memo, type ReactElement } from 'react';
+
+import { countDaysBetween } from '../../domain/dates/calendarDate';
+import type { PersonEvent } from '../../domain/events/listEvents';
+import { formatDaysAgo } from '../../domain/formatting/durations';
+import { useToday } from '../../store/storeContext';
+import { PersonTaskRow } from './PersonTaskRow';
+import { RecordContactButton } from './RecordContactButton';
+
+export const MissedBirthdayRow = memo(function MissedBirthdayRow({
+  person,
+  date,
+  age,
+}: Omit<PersonEvent, 'key'>): ReactElement {
+  const daysAgoText = formatDaysAgo(countDaysBetween(date, useToday()));
+  return (
+    <PersonTaskRow
+      person={person}
+      subtitle={age ? `Turned ${age} · ${daysAgoText}` : `Birthday ${daysAgoText}`}
+      action={<RecordContactButton person={person} />}
+    />
+  );
+});

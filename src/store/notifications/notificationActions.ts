@@ -1,0 +1,39 @@
+import { updateDeviceState } from '../changes';
+import type { Store } from '../store';
+import { showToast } from '../toasts';
+import { syncNotifications } from './syncNotifications';
+
+export function markNotificationsOffered(store: Store): void {
+  updateDeviceState(store, { hasOfferedNotifications: true });
+}
+
+/** Shows the system prompt and schedules the digests. Resolves to whether permission is granted. */
+export async function requestNotificationPermission(store: Store): Promise<boolean> {
+  const { notificationScheduler } = store.services;
+  // After a failed request, the system settings are the way forward, as after a denial.
+  const permission = await notificationScheduler.requestPermission().catch(() => 'denied');
+  markNotificationsOffered(store);
+  await syncNotifications(store);
+  return permission === 'granted';
+}
+
+export async function sendTestNotification(store: Store): Promise<void> {
+  try {
+    await store.services.notificationScheduler.showNow({
+      title: 'Reminders are working',
+      body: 'Birthdays and people to catch up with will arrive like this.',
+      personId: null,
+    });
+    showToast(store, 'Test notification sent');
+  } catch {
+    showToast(store, 'Could not send the test. Try again.');
+  }
+}
+
+export async function openNotificationSystemSettings(store: Store): Promise<void> {
+  try {
+    await store.services.linkOpener.openSettings();
+  } catch {
+    showToast(store, 'Could not open settings. Find Keeper in your phone’s Settings app.');
+  }
+}

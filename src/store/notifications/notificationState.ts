@@ -1,0 +1,38 @@
+import { proxy } from 'valtio';
+
+import type { CalendarDate } from '../../domain/dates/calendarDate';
+import type { NotificationPermission } from '../../services/notificationScheduler';
+import { createSerialQueue, type SerialQueue } from '../persistence/serialQueue';
+import type { Store } from '../store';
+
+export interface ScheduleSummary {
+  digestCount: number;
+  scheduledThrough: CalendarDate;
+  completeThrough: CalendarDate;
+}
+
+/** The outcome of the latest synchronization. */
+export interface NotificationStatus {
+  /** `null` until the system has been queried. */
+  permission: NotificationPermission | null;
+  /** `null` while notifications are off or not permitted. */
+  schedule: ScheduleSummary | null;
+  hasFailed: boolean;
+}
+
+interface NotificationState {
+  /** A valtio proxy. */
+  status: NotificationStatus;
+  queue: SerialQueue;
+}
+
+const statesByStore = new WeakMap<Store, NotificationState>();
+
+export function getNotificationState(store: Store): NotificationState {
+  const state = statesByStore.get(store) ?? {
+    status: proxy<NotificationStatus>({ permission: null, schedule: null, hasFailed: false }),
+    queue: createSerialQueue(),
+  };
+  statesByStore.set(store, state);
+  return state;
+}
