@@ -11,7 +11,10 @@ export interface TimeZoneAssignment {
 }
 
 /** Node 20 has the property, and later versions have the method. */
-type LocaleWithTimeZones = Intl.Locale & { timeZones?: string[]; getTimeZones?(): string[] };
+type LocaleWithTimeZones = Intl.Locale & {
+  timeZones?: string[];
+  getTimeZones?(): string[] | undefined;
+};
 
 /** Two zones have the same rules when their clocks agree at each of these weekly instants. */
 const SAMPLE_INSTANTS = Array.from({ length: 104 }, (_, week) => Date.UTC(2027, 0, 1 + week * 7));

@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { fillField, tap } from '../../browser/pageActions';
+import { fillField, openPerson, tap } from '../../browser/pageActions';
 import type { Scenario } from '../scenario';
 
 const LARGE_TEXT = { width: 320, fontScale: 2 };
@@ -31,6 +31,18 @@ export const SCENARIOS: Scenario[] = [
     async run(page) {
       await tap(page, 'Places', 'Sort by distance');
       await fillField(page, 'City', 'Man');
+    },
+  },
+  { name: 'locations-filter-countries', run: (page) => tap(page, 'People', /Anywhere/) },
+  {
+    name: 'locations-filter-cities',
+    run: (page) => tap(page, 'People', /Anywhere/, /^France, \d/),
+  },
+  {
+    name: 'locations-time-zone',
+    async run(page) {
+      await openPerson(page, 'Mei Lin');
+      await tap(page, 'Edit', /^Time zone/);
     },
   },
 ];

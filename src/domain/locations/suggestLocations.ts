@@ -27,7 +27,7 @@ export interface CitySuggestion {
   country: Country | null;
 }
 
-export const MAX_SUGGESTION_COUNT = 5;
+const MAX_SUGGESTION_COUNT = 4;
 /** A shorter query matches too much of the dataset to be useful. */
 const MIN_DATASET_QUERY_LENGTH = 2;
 

@@ -9,7 +9,7 @@ import {
 } from '../locations/resolveLocation';
 import type { Person } from '../people/person';
 
-export const NEARBY_RADIUS_KM = 150;
+const NEARBY_RADIUS_KM = 150;
 
 export interface PeopleAround {
   residents: Person[];

@@ -4,7 +4,7 @@ import { addDays, type CalendarDate, countDaysBetween } from '../dates/calendarD
 import { type TripDates, tripSchema } from './trip';
 
 /** Within this length, a yearly date falls into a trip at most once. */
-export const MAX_TRIP_LENGTH_DAYS = 365;
+const MAX_TRIP_LENGTH_DAYS = 365;
 
 /** The fields that the user edits, with the rules that span both dates. */
 export const tripFieldsSchema = v.pipe(

@@ -2,7 +2,7 @@ import { type CalendarDate, countDaysBetween } from '../dates/calendarDate';
 import type { Trip } from './trip';
 
 /** Today shows a trip from this many days before it starts. */
-export const TRIP_NOTICE_DAYS = 7;
+const TRIP_NOTICE_DAYS = 7;
 
 /** Lists trips that have not ended, soonest first. A trip in progress counts as upcoming. */
 export function listUpcomingTrips(trips: readonly Trip[], today: CalendarDate): Trip[] {

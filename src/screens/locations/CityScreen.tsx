@@ -79,13 +79,13 @@ export function CityScreen({ navigation, route }: ScreenProps<'City'>): ReactEle
           </View>
         }
         items={people}
-        getKey={({ id }) => id}
         renderRow={(person) => <ResidentRow person={person} />}
       />
       {isCity && !isHome && (
         <BottomBar>
           <Button
-            title="Plan a trip here"
+            title="Plan a trip"
+            label={`Plan a trip to ${group.name}`}
             icon={Plane}
             onPress={() => navigation.navigate('TripEditor', { city: group.name, country })}
           />

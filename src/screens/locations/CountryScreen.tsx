@@ -75,7 +75,6 @@ export function CountryScreen({ navigation, route }: ScreenProps<'Country'>): Re
           </View>
         }
         items={isSortedByDistance ? sortByDistance(group.cities, getDistanceKm) : group.cities}
-        getKey={({ key }) => key}
         renderRow={(city) => (
           <LocationRow
             name={city.name}

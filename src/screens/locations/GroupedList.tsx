@@ -7,21 +7,21 @@ import { useScreenContentStyle } from '../../components/useScreenContentStyle';
 interface GroupedListProps<Item> {
   header: ReactElement;
   items: readonly Item[];
-  getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactElement;
 }
 
-/** The scrolling body of a screen: a header, then one virtualised card of rows. */
+/**
+ * The scrolling body of a screen: a header, then one virtualised card of rows. Rows are keyed by
+ * index, so that after a re-sort their order for a screen reader matches their order on screen.
+ */
 export function GroupedList<Item>({
   header,
   items,
-  getKey,
   renderRow,
 }: GroupedListProps<Item>): ReactElement {
   return (
     <FlashList
       data={items}
-      keyExtractor={getKey}
       ListHeaderComponent={header}
       contentContainerStyle={useScreenContentStyle()}
       // A change of order must not scroll the list to follow its first row.

@@ -1,13 +1,24 @@
 import { type ReactElement, useState } from 'react';
+import * as v from 'valibot';
 
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/overlays/Sheet';
 import { useSheetCloseGuard } from '../../components/overlays/sheetContext';
 import { Text } from '../../components/Text';
 import { resolveLocation } from '../../domain/locations/resolveLocation';
+import {
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+  MAX_LOCATION_NAME_LENGTH,
+} from '../../domain/validation/fieldSchemas';
 import { updateSettings } from '../../store/actions/settings';
 import { useStore, useStoreState } from '../../store/storeContext';
 import { LocationFields } from './LocationFields';
+
+const homeCitySchema = v.object({
+  city: createRequiredTextSchema('City', MAX_LOCATION_NAME_LENGTH),
+  country: createOptionalTextSchema('Country', MAX_LOCATION_NAME_LENGTH),
+});
 
 interface HomeCitySheetProps {
   isOpen: boolean;
@@ -67,8 +78,9 @@ function HomeCityForm({ onDone }: { onDone: () => void }): ReactElement {
 /** A home city serves only to measure distance, so it must be one that the dataset resolves. */
 function getHomeCityError(location: { city: string; country: string }): string | undefined {
   const { city, candidates, countryKey, country } = resolveLocation(location);
+  const { issues } = v.safeParse(homeCitySchema, location);
+  if (issues) return issues[0].message;
   if (city) return undefined;
-  if (location.city.trim() === '') return 'City is required';
   if (countryKey && !country) return 'Keeper doesn’t know that country. Check its spelling.';
   if (candidates.length > 1) return 'Choose one of the cities below';
   return 'Keeper doesn’t know this place. Try the nearest large city.';

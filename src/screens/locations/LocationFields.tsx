@@ -1,5 +1,5 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { StyleSheet, type TextInputInstance, View } from 'react-native';
 
 import { TextField } from '../../components/TextField';
 import { MAX_LOCATION_NAME_LENGTH } from '../../domain/validation/fieldSchemas';
@@ -31,7 +31,7 @@ export function LocationFields({
   cityError,
   countryError,
 }: LocationFieldsProps): ReactElement {
-  const countryInputRef = useRef<TextInput>(null);
+  const countryInputRef = useRef<TextInputInstance>(null);
   // Not cleared on blur, so that the suggestions stay reachable once the keyboard is dismissed.
   const [editedField, setEditedField] = useState<'city' | 'country' | null>(null);
 

@@ -8,6 +8,9 @@ import { formatPersonCount } from '../../domain/formatting/formatCount';
 import type { Person } from '../../domain/people/person';
 import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 
+/** From this length, a name needs the width of the third avatar to stay on one line. */
+const LONG_NAME_LENGTH = 13;
+
 interface LocationRowProps {
   name: string;
   detail: string;
@@ -25,6 +28,7 @@ export function LocationRow({
   onPress,
 }: LocationRowProps): ReactElement {
   const isNarrow = useIsNarrowLayout();
+  const isLongName = name.length >= LONG_NAME_LENGTH;
   return (
     <ListRow
       title={name}
@@ -33,7 +37,7 @@ export function LocationRow({
       leading={leading}
       trailing={
         <>
-          {!isNarrow && <AvatarStack people={people} />}
+          {!isNarrow && <AvatarStack people={isLongName ? people.slice(0, 2) : people} />}
           <Text variant="bodyStrong" style={styles.count}>
             {people.length}
           </Text>

@@ -101,7 +101,6 @@ export function LocationsScreen(): ReactElement {
         <GroupedList
           header={header}
           items={isSortedByDistance ? sortByDistance(groups, getDistanceKm) : groups}
-          getKey={({ key }) => key}
           renderRow={renderRow}
         />
       )}

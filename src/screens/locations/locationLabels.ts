@@ -9,7 +9,8 @@ import {
 
 export const NO_LOCATIONS_MESSAGE = "Add a city to someone's profile to see them here.";
 
-const MAX_LISTED_CITY_COUNT = 2;
+/** What fits on one line of a country's row. */
+const MAX_CITY_LIST_LENGTH = 16;
 
 /** Joins the parts that are present with a middle dot. */
 export function joinLabels(...parts: (string | null | false | undefined)[]): string {
@@ -29,12 +30,16 @@ export function formatLocationSummary(groups: readonly CountryGroup[]): string {
   return `${formatPersonCount(personCount)} in ${parts.filter(Boolean).join(' and ')}`;
 }
 
-/** "Paris, Lyon +3" */
+/** "Paris, Lyon +3", or "Manchester +4" when two names would be too long. */
 export function formatCityNames({ cities }: CountryGroup): string {
   const names = cities.filter(isNamedGroup).map(({ name }) => name);
-  const listedNames = names.slice(0, MAX_LISTED_CITY_COUNT).join(', ');
-  const unlistedCount = names.length - MAX_LISTED_CITY_COUNT;
-  return unlistedCount > 0 ? `${listedNames} +${unlistedCount}` : listedNames;
+  const text = formatNameList(names, 2);
+  return text.length <= MAX_CITY_LIST_LENGTH ? text : formatNameList(names, 1);
+}
+
+function formatNameList(names: readonly string[], listedCount: number): string {
+  const listedNames = names.slice(0, listedCount).join(', ');
+  return names.length > listedCount ? `${listedNames} +${names.length - listedCount}` : listedNames;
 }
 
 /** "740 km away", or "Home" for a distance of zero. */

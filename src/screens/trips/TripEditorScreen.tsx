@@ -1,6 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,7 +8,9 @@ import { DateField } from '../../components/calendar/DateField';
 import { FormContent } from '../../components/FormContent';
 import { DiscardChangesDialog } from '../../components/overlays/DiscardChangesDialog';
 import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
 import { TopBar } from '../../components/TopBar';
+import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { moveTripStart, type TripFields, tripFieldsSchema } from '../../domain/trips/tripFields';
 import { addTrip, updateTrip } from '../../store/actions/trips';
 import { useStore, useStoreState, useToday } from '../../store/storeContext';
@@ -27,8 +28,6 @@ export function TripEditorScreen({ navigation, route }: ScreenProps<'TripEditor'
   const today = useToday();
   const isNarrow = useIsNarrowLayout();
   const trip = useStoreState((state) => state.data.trips.find(({ id }) => id === params.tripId));
-  const [savedTripId, setSavedTripId] = useState<string | null>(null);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const { control, formState, handleSubmit, setValue } = useForm({
     resolver: valibotResolver(tripFieldsSchema),
     defaultValues: {
@@ -43,14 +42,7 @@ export function TripEditorScreen({ navigation, route }: ScreenProps<'TripEditor'
     control,
     name: FIELD_NAMES,
   });
-
-  usePreventRemove(isDirty && savedTripId === null, ({ data }) => setBlockedAction(data.action));
-  // `usePreventRemove` reads the last rendered value, so leaving waits for the render after saving.
-  useEffect(() => {
-    if (savedTripId === null) return;
-    if (params.tripId) navigation.goBack();
-    else navigation.replace('Trip', { tripId: savedTripId });
-  }, [savedTripId, params.tripId, navigation]);
+  const discardGuard = useDiscardGuard(isDirty);
 
   function setFields(fields: Partial<Record<keyof TripFields, string>>): void {
     for (const name of FIELD_NAMES) {
@@ -61,8 +53,13 @@ export function TripEditorScreen({ navigation, route }: ScreenProps<'TripEditor'
   }
 
   function saveTrip(fields: TripFields): void {
-    if (trip) updateTrip(store, trip, fields);
-    setSavedTripId((trip ?? addTrip(store, fields)).id);
+    discardGuard.allowLeaving();
+    if (trip) {
+      updateTrip(store, trip, fields);
+      navigation.goBack();
+    } else {
+      navigation.replace('Trip', { tripId: addTrip(store, fields).id });
+    }
   }
 
   return (
@@ -75,11 +72,14 @@ export function TripEditorScreen({ navigation, route }: ScreenProps<'TripEditor'
         <Button
           title="Save"
           isCompact
-          isDisabled={formState.isSubmitting || savedTripId !== null}
+          isDisabled={formState.isSubmitting || formState.isSubmitSuccessful}
           onPress={() => void handleSubmit(saveTrip)()}
         />
       </TopBar>
       <FormContent>
+        <Text variant="title" role="heading" style={styles.heading}>
+          Where are you going?
+        </Text>
         <LocationFields
           city={city}
           country={country ?? ''}
@@ -108,16 +108,13 @@ export function TripEditorScreen({ navigation, route }: ScreenProps<'TripEditor'
         </View>
         <TripPreview destination={{ city, country: country ?? null }} />
       </FormContent>
-      <DiscardChangesDialog
-        isOpen={blockedAction !== null}
-        onClose={() => setBlockedAction(null)}
-        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
-      />
+      <DiscardChangesDialog {...discardGuard.dialogProps} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  heading: { marginTop: spacing.md },
   dates: { gap: spacing.lg },
   row: { flexDirection: 'row', gap: spacing.md },
   dateInRow: { flex: 1 },

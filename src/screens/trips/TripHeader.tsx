@@ -44,7 +44,7 @@ export function TripHeader({ trip }: { trip: Trip }): ReactElement {
         <Notice
           icon={MapPinOff}
           tint="teal"
-          message={`Keeper doesn’t know where ${trip.city} is, so it can’t tell who lives nearby. A larger city close to it would work.`}
+          message={`Keeper doesn’t know where ${trip.city} is, so it can’t tell who lives nearby. To see that, choose a larger city close to it.`}
         />
       )}
     </View>
