@@ -13,6 +13,9 @@ jest.mock('expo-contacts', () => ({
   requestPermissionsAsync: jest.fn(),
 }));
 
+// `listContacts` yields through a timer after each page.
+jest.useRealTimers();
+
 type Page = { offset: number; limit: number };
 
 /** Installs an address book in which reading the contact with id `malformed` rejects. */

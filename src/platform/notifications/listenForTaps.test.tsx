@@ -25,7 +25,7 @@ function setInitialNotification(): void {
 
 const emitForegroundEvent = (event: Event) => onForegroundEvent.mock.calls[0][0](event);
 const emitBackgroundEvent = (event: Event) => onBackgroundEvent.mock.calls[0][0](event);
-const flushPromises = () => new Promise((resolve) => setTimeout(resolve, 0));
+const flushPromises = () => jest.runAllTimersAsync();
 
 beforeEach(() => {
   jest.clearAllMocks();
