@@ -11,7 +11,7 @@ import { createSnapshot } from '../../src/store/snapshots/createSnapshot';
 import type { Store } from '../../src/store/store';
 import { UNDO_TIMEOUT_MS } from '../../src/store/toasts';
 import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
-import { advanceTime, copyServices, startStore } from '../support/persistentStore';
+import { advanceTime, copyServices, startPersistentStore } from '../support/persistentStore';
 import { restoreNewestSnapshot } from './crashScenarios';
 import { createFaultInjector, type FaultInjector, FAULTS } from './faultInjector';
 import { describeData, expectConsistentStorage, runAction } from './storeChecks';
@@ -115,7 +115,7 @@ async function startProcess(previousServices: FakeServices): Promise<Process> {
   jest.clearAllTimers();
   const services = copyServices(previousServices);
   const injector = createFaultInjector(services);
-  const store = await startStore(injector.services);
+  const store = await startPersistentStore(injector.services);
   await expectConsistentStorage(store, services);
   return { services, injector, store };
 }

@@ -10,7 +10,7 @@ import {
   copyServices,
   listPersonNames,
   restartStore,
-  startStore,
+  startPersistentStore,
 } from '../support/persistentStore';
 import {
   CRASH_SCENARIOS,
@@ -35,7 +35,7 @@ async function prepareRun(initialServices: FakeServices, { prepare }: Steps): Pr
   jest.clearAllTimers();
   const services = copyServices(initialServices);
   const injector = createFaultInjector(services);
-  const store = await startStore(injector.services);
+  const store = await startPersistentStore(injector.services);
   prepare?.(store);
   await advanceTime();
   return { store, services, injector };
@@ -64,7 +64,7 @@ async function* runWithFaultAtEachOperation(
 
 async function readDataAfterRestart(services: FakeServices): Promise<AppRecords> {
   const restartedServices = copyServices(services);
-  const store = await startStore(restartedServices);
+  const store = await startPersistentStore(restartedServices);
   await expectConsistentStorage(store, restartedServices);
   return describeData(store.state.data, restartedServices);
 }
@@ -121,7 +121,7 @@ test.each(FAULTS)(
 
     for await (const run of runWithFaultAtEachOperation(initialServices, steps, fault)) {
       const services = copyServices(run.services);
-      const isErased = (await startStore(services)).state.data.people.size === 0;
+      const isErased = (await startPersistentStore(services)).state.data.people.size === 0;
       expect([...services.fileStorage.files.keys()].sort()).toEqual(isErased ? [] : initialPaths);
     }
   },
@@ -137,7 +137,7 @@ test.each(FAULTS)(
 
     for await (const run of runWithFaultAtEachOperation(initialServices, steps, fault)) {
       const services = copyServices(run.services);
-      const store = await startStore(services);
+      const store = await startPersistentStore(services);
       if (store.state.loadStatus === 'missing') await restoreNewestSnapshot(store);
       await advanceTime();
       expect(listPersonNames(store)).toEqual(['Ana', 'Cleo']);
@@ -157,7 +157,7 @@ test.each(FAULTS)('a start with a $kind (effect: $effect) loses nothing', async 
     const services = copyServices(initialServices);
     const injector = createFaultInjector(services);
     injector.scheduleFault(fault, operationIndex);
-    await startStore(injector.services);
+    await startPersistentStore(injector.services);
     await advanceTime(DAILY_SNAPSHOT_DELAY_MS);
     if (!injector.hasInjectedFault) return;
 

@@ -15,7 +15,11 @@ import type { Store } from '../../src/store/store';
 import { createFakeJpeg } from '../fakes/fakePhotos';
 import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
 import { buildMoment, buildPerson, buildTrip } from '../fixtures/records';
-import { advanceTime, createSeededServices, startStore } from '../support/persistentStore';
+import {
+  advanceTime,
+  createSeededServices,
+  startPersistentStore,
+} from '../support/persistentStore';
 
 export interface CrashScenario {
   name: string;
@@ -49,7 +53,7 @@ const BACKUP_DATA = createAppData({
 /** `LOCAL_DATA`, and a snapshot of `SNAPSHOT_DATA` that alone needs Cleo's photo. */
 export async function createUsedDevice(): Promise<FakeServices> {
   const services = await createSeededServices(SNAPSHOT_DATA);
-  const store = await startStore(services);
+  const store = await startPersistentStore(services);
   await createSnapshot(store, 'beforeImport');
   await services.fileStorage.writeBytes(getPhotoLocation('ben.jpg'), createFakeJpeg('ben.jpg'));
   applyChange(store, LOCAL_DATA);
@@ -60,7 +64,7 @@ export async function createUsedDevice(): Promise<FakeServices> {
 }
 
 async function createBackupBytes(data: AppData): Promise<Uint8Array> {
-  const store = await startStore(await createSeededServices(data));
+  const store = await startPersistentStore(await createSeededServices(data));
   const backup = exportBackup(store);
   await advanceTime(100);
   return store.services.fileStorage.readBytes((await backup).file);

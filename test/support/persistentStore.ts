@@ -39,7 +39,7 @@ export function copyServices({ keyValueStorage, fileStorage, clock }: FakeServic
 }
 
 /** Returns a store that has finished loading and its start-up clean-up. */
-export async function startStore(services: Services): Promise<Store> {
+export async function startPersistentStore(services: Services): Promise<Store> {
   const store = createStore(services);
   startPersistence(store);
   await advanceTime();
@@ -47,7 +47,7 @@ export async function startStore(services: Services): Promise<Store> {
 }
 
 export function restartStore(services: FakeServices): Promise<Store> {
-  return startStore(copyServices(services));
+  return startPersistentStore(copyServices(services));
 }
 
 export async function listFiles(store: Store, directory: StorageDirectory): Promise<string[]> {

@@ -31,13 +31,12 @@ export function RestoreSnapshotDialog({
   }
 
   const summary =
-    snapshot &&
-    `Keeper goes back to ${formatTimestamp(snapshot.createdAt)}: ${formatSnapshotCounts(snapshot)}.`;
+    snapshot && `From ${formatTimestamp(snapshot.createdAt)}\n${formatSnapshotCounts(snapshot)}`;
   return (
     <TaskDialog
       isOpen={snapshot !== null}
       title="Restore this snapshot?"
-      message={summary ? `${summary} ${consequence}` : undefined}
+      message={summary ? `${summary}\n\n${consequence}` : undefined}
       confirmTitle="Restore"
       runningTitle="Restoring…"
       failureMessage="Couldn’t restore it, and nothing was changed. Free up some space and try again, or choose another snapshot."

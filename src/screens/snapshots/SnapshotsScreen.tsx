@@ -75,7 +75,7 @@ export function SnapshotsScreen({ navigation }: ScreenProps<'Snapshots'>): React
       </ScrollContent>
       <RestoreSnapshotDialog
         snapshot={selectedSnapshot}
-        consequence="What you have now is saved as a snapshot first, so you can return to it."
+        consequence="It replaces what you have now. That is saved as a snapshot first, so you can return to it."
         onClose={closeDialog}
       />
     </Screen>

@@ -3,7 +3,7 @@ import {
   advanceTime,
   createSeededServices,
   restartStore,
-  startStore,
+  startPersistentStore,
 } from '../../../test/support/persistentStore';
 import { BUILT_IN_CIRCLES } from '../../domain/circles/circle';
 import { createAppData, EMPTY_APP_DATA } from '../../domain/data/appData';
@@ -18,7 +18,7 @@ async function startUsedStore() {
   const people = [buildPerson({ id: 'ana', photoUri: 'ana.jpg' }), buildPerson({ id: 'ben' })];
   const circles = [...BUILT_IN_CIRCLES, buildCircle()];
   const services = await createSeededServices(createAppData({ people, circles }));
-  const store = await startStore(services);
+  const store = await startPersistentStore(services);
   await createSnapshot(store, 'beforeImport');
   await savePhoto(store, 'file:///gallery/abandoned.heic');
   await services.fileStorage.writeText({ directory: 'drafts', name: 'person.json' }, '{}');

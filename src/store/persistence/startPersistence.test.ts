@@ -6,7 +6,7 @@ import {
   listFiles,
   listPersonNames,
   restartStore,
-  startStore,
+  startPersistentStore,
 } from '../../../test/support/persistentStore';
 import { createAppData, EMPTY_APP_DATA } from '../../domain/data/appData';
 import { addPerson } from '../actions/people';
@@ -25,14 +25,14 @@ beforeEach(() => jest.useFakeTimers());
 test('a first start is ready and writes nothing', async () => {
   const services = createFakeServices();
 
-  const store = await startStore(services);
+  const store = await startPersistentStore(services);
 
   expect([store.state.loadStatus, services.keyValueStorage.values.size]).toEqual(['ready', 0]);
 });
 
 test('a change of the data survives a restart', async () => {
   const services = await createSeededServices(DATA);
-  addPerson(await startStore(services), { name: 'Ben' });
+  addPerson(await startPersistentStore(services), { name: 'Ben' });
   await advanceTime();
 
   expect(listPersonNames(await restartStore(services))).toEqual(['Ana', 'Ben']);
@@ -40,7 +40,7 @@ test('a change of the data survives a restart', async () => {
 
 test('a change of the device state survives a restart', async () => {
   const services = createFakeServices();
-  updateDeviceState(await startStore(services), { hasOfferedNotifications: true });
+  updateDeviceState(await startPersistentStore(services), { hasOfferedNotifications: true });
   await advanceTime();
 
   expect((await restartStore(services)).state.deviceState.hasOfferedNotifications).toBe(true);
@@ -48,7 +48,7 @@ test('a change of the device state survives a restart', async () => {
 
 test('changes in one tick share one commit', async () => {
   const services = await createSeededServices(DATA);
-  const store = await startStore(services);
+  const store = await startPersistentStore(services);
   const setItems = jest.spyOn(services.keyValueStorage, 'setItems');
 
   for (const name of ['Ben', 'Cleo', 'Dev']) addPerson(store, { name });
@@ -73,7 +73,7 @@ test('a change after the stop function is not written', async () => {
 describe('when a write fails', () => {
   async function failToAddBen() {
     const services = await createSeededServices(DATA);
-    const store = await startStore(services);
+    const store = await startPersistentStore(services);
     services.keyValueStorage.maxTotalByteCount = 0;
     addPerson(store, { name: 'Ben' });
     await advanceTime();
@@ -90,6 +90,16 @@ describe('when a write fails', () => {
     const { store } = await failToAddBen();
 
     expect(await flushWrites(store)).toBe(false);
+  });
+
+  test('a return to the foreground retries the write', async () => {
+    const { services, store } = await failToAddBen();
+    services.keyValueStorage.maxTotalByteCount = Infinity;
+
+    services.appLifecycle.emitState('foreground');
+    await advanceTime();
+
+    expect(store.state.hasWriteFailed).toBe(false);
   });
 
   test('flushWrites persists the edit once there is space', async () => {
@@ -117,7 +127,7 @@ describe.each<[string, (values: Map<string, string>) => unknown]>([
     const services = await createSeededServices(DATA);
     damageValues(services.keyValueStorage.values);
     const damagedValues = new Map(services.keyValueStorage.values);
-    return { services, damagedValues, store: await startStore(services) };
+    return { services, damagedValues, store: await startPersistentStore(services) };
   }
 
   test('loadStatus is failed', async () => {
@@ -147,7 +157,7 @@ describe.each<[string, (values: Map<string, string>) => unknown]>([
 test('loadData opens the data after a temporary read failure', async () => {
   const services = await createSeededServices(DATA);
   jest.spyOn(services.keyValueStorage, 'getItems').mockRejectedValueOnce(new Error('Locked'));
-  const store = await startStore(services);
+  const store = await startPersistentStore(services);
 
   await loadData(store);
 
@@ -158,7 +168,7 @@ test('loadData stays failed when iOS returns null after a failed read', async ()
   const services = await createSeededServices(DATA);
   const getItems = jest.spyOn(services.keyValueStorage, 'getItems');
   getItems.mockRejectedValueOnce(new Error('Locked')).mockResolvedValue([null]);
-  const store = await startStore(services);
+  const store = await startPersistentStore(services);
 
   await loadData(store);
 
@@ -167,7 +177,7 @@ test('loadData stays failed when iOS returns null after a failed read', async ()
 
 test('loadStatus is missing when the storage is empty and a snapshot exists', async () => {
   const services = await createSeededServices(DATA);
-  await createSnapshot(await startStore(services), 'beforeImport');
+  await createSnapshot(await startPersistentStore(services), 'beforeImport');
   services.keyValueStorage.values.clear();
 
   expect((await restartStore(services)).state.loadStatus).toBe('missing');
@@ -177,7 +187,7 @@ describe('with data from a newer release', () => {
   async function startNewerStore() {
     const services = createFakeServices();
     services.keyValueStorage.values.set('manifest', '{"schemaVersion":999}');
-    return startStore(services);
+    return startPersistentStore(services);
   }
 
   test('loadStatus is newerVersion', async () => {

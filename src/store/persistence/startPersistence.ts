@@ -13,7 +13,7 @@ import { updatePendingWork } from './persistenceState';
  * Returns a stop function.
  */
 export function startPersistence(store: Store): () => void {
-  const { state, persistence } = store;
+  const { state, services, persistence } = store;
   const snapshotScheduler = createSnapshotScheduler(store);
   let observedState = { ...state };
 
@@ -34,9 +34,12 @@ export function startPersistence(store: Store): () => void {
 
   // Synchronous notification tells loaded data, which is set before `ready`, from a change.
   const unsubscribe = subscribe(state, handleStateChange, true);
+  // Retries a failed write before the process may end, and after the user has freed some space.
+  const unsubscribeFromLifecycle = services.appLifecycle.subscribe(() => void flushWrites(store));
   void loadData(store);
   return () => {
     unsubscribe();
+    unsubscribeFromLifecycle();
     snapshotScheduler.stop();
   };
 }

@@ -4,7 +4,7 @@ import { createFakeFileStorage } from '../../../test/fakes/fakeFileStorage';
 import { createFakeKeyValueStorage } from '../../../test/fakes/fakeKeyValueStorage';
 import { createFakeServices } from '../../../test/fakes/fakeServices';
 import fixture from '../../../test/fixtures/files/stored-data-v1.json';
-import { startStore } from '../../../test/support/persistentStore';
+import { startPersistentStore } from '../../../test/support/persistentStore';
 import { circleSchema } from '../../domain/circles/circle';
 import { type AppRecords, toAppRecords } from '../../domain/data/appData';
 import { momentSchema } from '../../domain/moments/moment';
@@ -33,7 +33,7 @@ beforeAll(async () => {
   const files = Object.entries(fixture.files).map(
     ([path, text]) => [path, new TextEncoder().encode(text)] as const,
   );
-  store = await startStore(
+  store = await startPersistentStore(
     createFakeServices({
       keyValueStorage: createFakeKeyValueStorage(new Map(Object.entries(fixture.values))),
       fileStorage: createFakeFileStorage(new Map(files)),

@@ -4,11 +4,13 @@ import {
   createSeededServices,
   listFiles,
   restartStore,
-  startStore,
+  startPersistentStore,
 } from '../../../test/support/persistentStore';
 import { createAppData } from '../../domain/data/appData';
+import { toPersonForm } from '../../domain/personForm/personForm';
 import { deletePeople, updatePeople } from '../actions/people';
 import { undoToastChange } from '../changes';
+import { saveDraft } from '../drafts/personDrafts';
 import { flushWrites } from '../persistence/flushWrites';
 import { createSnapshot } from '../snapshots/createSnapshot';
 import { UNDO_TIMEOUT_MS } from '../toasts';
@@ -17,7 +19,7 @@ import { savePhoto } from './savePhoto';
 async function startWithPhoto() {
   const people = [buildPerson({ id: 'ana', photoUri: 'ana.jpg' })];
   const services = await createSeededServices(createAppData({ people }));
-  return { services, store: await startStore(services) };
+  return { services, store: await startPersistentStore(services) };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -99,6 +101,14 @@ test('an orphaned photo is deleted at the next start', async () => {
   await savePhoto(store, 'file:///gallery/abandoned.heic');
 
   expect(await listFiles(await restartStore(services), 'photos')).toEqual(['ana.jpg']);
+});
+
+test('the photo of the Person Editor draft survives the next start', async () => {
+  const { services, store } = await startWithPhoto();
+  const photoUri = await savePhoto(store, 'file:///gallery/new.heic');
+  await saveDraft(store, 'ben', toPersonForm(buildPerson({ photoUri })));
+
+  expect(await listFiles(await restartStore(services), 'photos')).toContain(photoUri);
 });
 
 test('an unused photo that a snapshot needs moves to the snapshot directory', async () => {

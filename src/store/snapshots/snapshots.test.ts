@@ -6,7 +6,7 @@ import {
   listFiles,
   listPersonNames,
   restartStore,
-  startStore,
+  startPersistentStore,
 } from '../../../test/support/persistentStore';
 import { createAppData } from '../../domain/data/appData';
 import { addPerson, deletePeople } from '../actions/people';
@@ -26,7 +26,7 @@ const DATA = createAppData({
 
 async function startWithData() {
   const services = await createSeededServices(DATA);
-  return { services, store: await startStore(services) };
+  return { services, store: await startPersistentStore(services) };
 }
 
 async function startWithSnapshot() {
@@ -92,7 +92,7 @@ describe('a daily snapshot', () => {
 
   test('is not replaced by one without people or trips', async () => {
     const services = createFakeServices();
-    const store = await startStore(services);
+    const store = await startPersistentStore(services);
     await addPersonOn(store, '2027-01-11');
 
     deletePeople(store, [...store.state.data.people.keys()]);
