@@ -1,6 +1,61 @@
-// STUB
+import { StatusBar } from 'expo-status-bar';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { type ReactElement, useState } from 'react';
+import { Image, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '../../components/Button';
+import { usePhotoUri } from '../../components/photoUriContext';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { StatusView } from '../../components/StatusView';
+import { TOP_BAR_HEIGHT, TopBar } from '../../components/TopBar';
+import { useStoreState } from '../../store/storeContext';
+import { ThemeContext, THEMES } from '../../theme/theme';
 import type { ScreenProps } from '../routes';
 
-export function PhotoViewerScreen(_props: ScreenProps<'PhotoViewer'>): null {
-  return null;
+/** Dark in both schemes, as photo viewers are. */
+export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewer'>): ReactElement {
+  const { personId } = route.params;
+  const { bottom } = useSafeAreaInsets();
+  const person = useStoreState(({ data }) => data.people.get(personId));
+  const uri = usePhotoUri(person?.photoUri ?? null);
+  const [hasLoadFailed, setHasLoadFailed] = useState(false);
+
+  return (
+    <ThemeContext value={THEMES.dark}>
+      <StatusBar style="light" />
+      <Screen>
+        <TopBar backButton="close" title={person?.name} onBack={() => navigation.goBack()} />
+        {person && uri !== null && !hasLoadFailed ? (
+          <Image
+            source={{ uri }}
+            alt={`Photo of ${person.name}`}
+            accessibilityLabel={`Photo of ${person.name}`}
+            resizeMode="contain"
+            accessibilityIgnoresInvertColors
+            onError={() => setHasLoadFailed(true)}
+            style={[styles.photo, { marginBottom: bottom + TOP_BAR_HEIGHT }]}
+          />
+        ) : (
+          <ScrollContent>
+            <StatusView
+              icon={ImageOff}
+              title="This photo is missing"
+              message="Its file is no longer on this phone."
+            >
+              {person && (
+                <Button
+                  title="Choose another photo"
+                  onPress={() => navigation.replace('PersonEditor', { personId })}
+                />
+              )}
+            </StatusView>
+          </ScrollContent>
+        )}
+      </Screen>
+    </ThemeContext>
+  );
 }
+
+const styles = StyleSheet.create({ photo: { flex: 1, width: '100%' } });

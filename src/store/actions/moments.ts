@@ -1,6 +1,7 @@
 import { getMoments } from '../../domain/data/appData';
 import { putMoments, removeMoment } from '../../domain/data/mutations';
 import type { Moment, MomentFields } from '../../domain/moments/moment';
+import { hasContactMoment } from '../../domain/timeline/hasContactMoment';
 import { applyChange, applyUndoableChange, getTimestamp } from '../changes';
 import type { Store } from '../store';
 import { showToast } from '../toasts';
@@ -48,10 +49,7 @@ export function deleteMoment(store: Store, moment: Moment): void {
 /** "Talked today": adds a Contact moment, at most once per person and day. */
 export function recordContact(store: Store, personId: string): void {
   const { data, today } = store.state;
-  const isRecorded = getMoments(data, personId).some(
-    ({ kind, date }) => kind === 'Contact' && date === today,
-  );
-  if (isRecorded) {
+  if (hasContactMoment(getMoments(data, personId), today)) {
     showToast(store, 'Already noted for today');
     return;
   }

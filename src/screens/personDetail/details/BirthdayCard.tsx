@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useLocale } from '../../../components/localeContext';
+import { Text } from '../../../components/Text';
+import type { NextBirthday } from '../../../domain/events/occurrences';
+import { formatDaysUntil } from '../../../domain/formatting/durations';
+import { getShortName } from '../../../domain/people/names';
+import type { Person } from '../../../domain/people/person';
+import { DetailCard } from './DetailCard';
+
+interface BirthdayCardProps {
+  person: Person;
+  birthday: NextBirthday;
+}
+
+export function BirthdayCard({ person, birthday }: BirthdayCardProps): ReactElement {
+  const { formatDate } = useLocale();
+  const { date, daysUntil, age } = birthday;
+  const { isDeceased } = person;
+  const headline = isDeceased ? formatDate(date, 'dayMonth') : formatDaysUntil(daysUntil);
+  const lines = isDeceased ? [] : [formatDate(date, 'shortWeekdayDayMonth')];
+  if (age !== null) {
+    lines.push(isDeceased ? `${getShortName(person)} would have turned ${age}` : `Turns ${age}`);
+  }
+
+  return (
+    <DetailCard personId={person.id} section="birthday" summary={[headline, ...lines]}>
+      <Text variant="heading" color={daysUntil === 0 && !isDeceased ? 'accent' : 'text'}>
+        {headline}
+      </Text>
+      {lines.length > 0 && (
+        <View>
+          {lines.map((line) => (
+            <Text key={line} variant="secondary">
+              {line}
+            </Text>
+          ))}
+        </View>
+      )}
+    </DetailCard>
+  );
+}

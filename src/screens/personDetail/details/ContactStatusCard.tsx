@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useLocale } from '../../../components/localeContext';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { Text } from '../../../components/Text';
+import type { ContactInterval } from '../../../domain/contact/contactInterval';
+import { getContactStatus } from '../../../domain/contact/contactStatus';
+import { type CalendarDate, countDaysBetween } from '../../../domain/dates/calendarDate';
+import {
+  formatContactInterval,
+  formatDaysAgo,
+  formatDueStatus,
+} from '../../../domain/formatting/durations';
+import { getShortName } from '../../../domain/people/names';
+import type { Person } from '../../../domain/people/person';
+import { useAppData, useToday } from '../../../store/storeContext';
+import { DetailCard } from './DetailCard';
+
+export function ContactStatusCard({ person }: { person: Person }): ReactElement {
+  const { formatShortDate } = useLocale();
+  const today = useToday();
+  const { lastContactDate, interval, daysUntilDue, isSnoozed } = getContactStatus(
+    person,
+    useAppData(),
+    today,
+  );
+  const isOverdue = daysUntilDue !== null && daysUntilDue < 0 && !isSnoozed;
+  const headline = daysUntilDue === null ? 'No reminders' : formatDueStatus(daysUntilDue);
+
+  const lines = [describeLastContact(lastContactDate, today)];
+  if (daysUntilDue !== null) lines.push(formatContactInterval(interval.days));
+  lines.push(person.isArchived ? 'Paused while archived' : describeSource(interval, person));
+  if (isSnoozed && daysUntilDue !== null && person.snoozedUntil !== null) {
+    lines.unshift(`Snoozed until ${formatShortDate(person.snoozedUntil, today)}`);
+  }
+
+  return (
+    <DetailCard personId={person.id} section="contactInterval" summary={[headline, ...lines]}>
+      <Text variant="heading" color={isOverdue ? 'warning' : 'text'}>
+        {headline}
+      </Text>
+      {daysUntilDue !== null && interval.days !== null && !isSnoozed && (
+        <View aria-hidden>
+          <ProgressBar
+            label="Time since the last contact"
+            fraction={1 - daysUntilDue / interval.days}
+            color={isOverdue ? 'warning' : 'success'}
+          />
+        </View>
+      )}
+      <View>
+        {lines.map((line) => (
+          <Text key={line} variant="secondary">
+            {line}
+          </Text>
+        ))}
+      </View>
+    </DetailCard>
+  );
+}
+
+function describeLastContact(date: CalendarDate | null, today: CalendarDate): string {
+  if (date === null) return 'No contact noted yet';
+  return `Talked ${formatDaysAgo(Math.max(0, countDaysBetween(date, today)))}`;
+}
+
+function describeSource({ source }: ContactInterval, person: Person): string {
+  if (source === 'default') return 'From your default';
+  return source === 'person' ? `Set for ${getShortName(person)}` : `From ${source.name}`;
+}

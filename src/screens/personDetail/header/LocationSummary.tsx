@@ -1,0 +1,60 @@
+import Moon from 'lucide-react-native/icons/moon';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import type { Person } from '../../../domain/people/person';
+import { spacing } from '../../../theme/metrics';
+import { useDistanceLabel } from '../../locations/useDistanceLabel';
+import { usePersonLocalTime } from '../../locations/usePersonLocalTime';
+
+interface LocationSummaryProps {
+  person: Person;
+  onPress: () => void;
+}
+
+/** Where the person lives, how far away that is, and their time when it differs. */
+export function LocationSummary({ person, onPress }: LocationSummaryProps): ReactElement | null {
+  const localTime = usePersonLocalTime(person);
+  const distanceLabel = useDistanceLabel(person);
+  const locationName = [person.city, person.country].filter(Boolean).join(', ');
+  const distanceText = distanceLabel && !person.isDeceased && `${distanceLabel} away`;
+  const locationText = [locationName, distanceText].filter(Boolean).join(' · ');
+  const timeText =
+    localTime && !person.isDeceased
+      ? `${localTime.timeText} there${localTime.isNight ? ' · probably asleep' : ''}`
+      : '';
+  if (!locationText && !timeText) return null;
+
+  return (
+    <Touchable
+      label={[locationText, timeText].filter(Boolean).join(', ')}
+      accessibilityHint="Edits the location"
+      hitSlop={15}
+      onPress={onPress}
+      style={styles.summary}
+    >
+      {locationText !== '' && (
+        <Text variant="secondary" isCentered>
+          {locationText}
+        </Text>
+      )}
+      {timeText !== '' && (
+        <View style={styles.time}>
+          {localTime?.isNight && <Icon icon={Moon} size={14} color="textSecondary" />}
+          <Text variant="secondary" isCentered style={styles.timeText}>
+            {timeText}
+          </Text>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { maxWidth: '100%', alignItems: 'center', gap: 2 },
+  time: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  timeText: { flexShrink: 1 },
+});

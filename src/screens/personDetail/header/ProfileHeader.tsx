@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import Animated, {
+  interpolate,
+  type SharedValue,
+  useAnimatedStyle,
+  useReducedMotion,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Avatar } from '../../../components/Avatar';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import type { Person } from '../../../domain/people/person';
+import { spacing } from '../../../theme/metrics';
+import { getTintNameForId } from '../../../theme/tints';
+import { ContactActions } from './ContactActions';
+import { HeaderGradient } from './HeaderGradient';
+import { LocationSummary } from './LocationSummary';
+import { ProfileTags } from './ProfileTags';
+
+const AVATAR_SIZE = 100;
+
+interface ProfileHeaderProps {
+  person: Person;
+  scrollOffset: SharedValue<number>;
+  onLayout: (event: LayoutChangeEvent) => void;
+}
+
+/** Starts at the top of the window, under the transparent `ProfileTopBar`. */
+export function ProfileHeader({
+  person,
+  scrollOffset,
+  onLayout,
+}: ProfileHeaderProps): ReactElement {
+  const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
+  const collapsedScale = useReducedMotion() ? 1 : 0.5;
+  const avatarStyle = useAnimatedStyle(() => ({
+    transform: [
+      { scale: interpolate(scrollOffset.get(), [0, AVATAR_SIZE], [1, collapsedScale], 'clamp') },
+    ],
+  }));
+  const personId = person.id;
+  const avatar = <Avatar person={person} size={AVATAR_SIZE} ringWidth={4} />;
+
+  return (
+    <View onLayout={onLayout} style={[styles.header, { paddingTop: top + spacing.xxl }]}>
+      <HeaderGradient tint={getTintNameForId(personId)} />
+      <View style={styles.identity}>
+        <Animated.View style={[styles.avatar, avatarStyle]}>
+          {person.photoUri === null ? (
+            avatar
+          ) : (
+            <Touchable
+              label="View photo"
+              onPress={() => navigation.navigate('PhotoViewer', { personId })}
+            >
+              {avatar}
+            </Touchable>
+          )}
+        </Animated.View>
+        <Text variant="title" role="heading" isCentered style={styles.name}>
+          {person.name}
+        </Text>
+        {person.nickname !== null && (
+          <Text color="textSecondary" isCentered style={styles.name}>
+            “{person.nickname}”
+          </Text>
+        )}
+        <LocationSummary
+          person={person}
+          onPress={() => navigation.navigate('PersonEditor', { personId, section: 'location' })}
+        />
+        <ProfileTags person={person} />
+      </View>
+      {!person.isDeceased && <ContactActions person={person} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  identity: { alignItems: 'center', gap: 2 },
+  avatar: { marginBottom: 6, transformOrigin: 'bottom' },
+  name: { alignSelf: 'stretch' },
+});
