@@ -73,6 +73,19 @@ test.each([
 });
 
 if (Platform.OS === 'android') {
+  test('the first listScheduled after a start sets each alarm again', async () => {
+    await scheduler.schedule(DIGEST);
+    await createDeviceNotificationScheduler().listScheduled();
+    expect(native.createTriggerNotification).toHaveBeenCalledTimes(2);
+  });
+
+  test('a later listScheduled sets no alarm', async () => {
+    await scheduler.listScheduled();
+    await scheduler.schedule(DIGEST);
+    await scheduler.listScheduled();
+    expect(native.createTriggerNotification).toHaveBeenCalledTimes(1);
+  });
+
   test('schedule creates the channel that the notification uses', async () => {
     await scheduler.schedule(DIGEST);
     expect(native.createChannel).toHaveBeenCalledWith(expect.objectContaining({ id: 'reminders' }));

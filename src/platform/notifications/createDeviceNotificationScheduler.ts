@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
 import notifee, {
   AlarmType,
   AndroidImportance,
@@ -10,6 +11,7 @@ import notifee, {
 import type {
   NotificationPermission,
   NotificationScheduler,
+  ScheduledNotification,
 } from '../../services/notificationScheduler';
 import { listenForTaps } from './listenForTaps';
 import { CHANNEL_ID, fromSystemNotification, toSystemNotification } from './notificationPayload';
@@ -34,24 +36,42 @@ async function readPermission({
   return (await notifee.isChannelBlocked(CHANNEL_ID)) ? 'denied' : 'granted';
 }
 
+async function schedule(notification: ScheduledNotification): Promise<void> {
+  await ensureChannel();
+  await notifee.createTriggerNotification(toSystemNotification(notification), {
+    type: TriggerType.TIMESTAMP,
+    timestamp: notification.triggerTime,
+    // The library's default is an exact alarm. This type needs no permission, and fires in Doze.
+    alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+  });
+}
+
+/**
+ * Android drops an app's alarms on a force stop and after months without use, while the library
+ * keeps listing their notifications. Both end the process, so one restoration per start is enough.
+ */
+async function restoreAlarms(notifications: readonly ScheduledNotification[]): Promise<void> {
+  for (const notification of notifications) {
+    if (notification.triggerTime > Date.now()) await schedule(notification);
+  }
+}
+
 export function createDeviceNotificationScheduler(): NotificationScheduler {
+  let mayLackAlarms = Platform.OS === 'android';
   return {
     getPermission: async () => readPermission(await notifee.getNotificationSettings()),
     requestPermission: async () =>
       readPermission(await notifee.requestPermission({ badge: false, carPlay: false })),
     async listScheduled() {
       const entries = await notifee.getTriggerNotifications();
-      return entries.flatMap(({ notification }) => fromSystemNotification(notification) ?? []);
+      const notifications = entries.flatMap(
+        ({ notification }) => fromSystemNotification(notification) ?? [],
+      );
+      if (mayLackAlarms) await restoreAlarms(notifications);
+      mayLackAlarms = false;
+      return notifications;
     },
-    async schedule(notification) {
-      await ensureChannel();
-      await notifee.createTriggerNotification(toSystemNotification(notification), {
-        type: TriggerType.TIMESTAMP,
-        timestamp: notification.triggerTime,
-        // The library's default is an exact alarm. This type needs no permission, and fires in Doze.
-        alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
-      });
-    },
+    schedule,
     async cancel(ids) {
       if (ids.length > 0) await notifee.cancelTriggerNotifications([...ids]);
     },
