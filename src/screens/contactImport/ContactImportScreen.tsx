@@ -1,6 +1,85 @@
-// STUB
-import type { ScreenProps } from '../routes';
+import BookUser from 'lucide-react-native/icons/book-user';
+import type { ReactElement } from 'react';
 
-export function ContactImportScreen(_props: ScreenProps<'ContactImport'>): null {
-  return null;
+import { ProgressView } from '../../components/ProgressView';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { FailureStep } from '../backup/FailureStep';
+import type { ScreenProps } from '../routes';
+import { AccessDeniedStep } from './AccessDeniedStep';
+import { ColumnMappingStep } from './ColumnMappingStep';
+import { DateOrderStep } from './DateOrderStep';
+import { EmptySourceStep } from './EmptySourceStep';
+import { ImportReview } from './ImportReview';
+import { SourceStep } from './SourceStep';
+import { StepFrame } from './StepFrame';
+import { useImportSource } from './useImportSource';
+
+export function ContactImportScreen(_props: ScreenProps<'ContactImport'>): ReactElement {
+  const flow = useImportSource();
+  const { step, restart } = flow;
+
+  function renderStep(): ReactElement {
+    switch (step.name) {
+      case 'source':
+      case 'waiting':
+        return (
+          <SourceStep
+            isWaiting={step.name === 'waiting'}
+            onChooseDevice={flow.readDeviceContacts}
+            onChooseFile={flow.chooseFile}
+          />
+        );
+      case 'reading':
+        return (
+          <StepFrame onBack={restart}>
+            <ScrollContent>
+              <ProgressView
+                icon={BookUser}
+                title="Reading contacts"
+                message="You choose who to add in the next step."
+                fraction={flow.fraction}
+                onCancel={restart}
+              />
+            </ScrollContent>
+          </StepFrame>
+        );
+      case 'accessDenied':
+        return (
+          <AccessDeniedStep
+            onBack={restart}
+            onRetry={flow.readDeviceContacts}
+            onChooseFile={flow.chooseFile}
+          />
+        );
+      case 'fileFailed':
+      case 'deviceFailed': {
+        const isFile = step.name === 'fileFailed';
+        return (
+          <StepFrame onBack={restart}>
+            <FailureStep
+              failure={step.failure}
+              retryTitle={isFile ? 'Choose another file' : 'Try again'}
+              onRetry={isFile ? flow.chooseFile : flow.readDeviceContacts}
+            />
+          </StepFrame>
+        );
+      }
+      case 'columns':
+        return <ColumnMappingStep {...step} onBack={restart} onApply={flow.applyMapping} />;
+      case 'dateOrder':
+        return <DateOrderStep {...step} onBack={restart} onAnswer={flow.answerDateOrder} />;
+      case 'preview': {
+        const actions = {
+          onBack: restart,
+          onShareMore: flow.shareMoreContacts,
+          onApplyMapping: flow.applyMapping,
+        };
+        const Step = step.preview.entries.length > 0 ? ImportReview : EmptySourceStep;
+        return <Step source={step.source} preview={step.preview} {...actions} />;
+      }
+    }
+  }
+
+  return <Screen>{renderStep()}</Screen>;
 }

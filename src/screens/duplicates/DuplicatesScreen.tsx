@@ -1,6 +1,70 @@
-// STUB
-import type { ScreenProps } from '../routes';
+import { FlashList } from '@shopify/flash-list';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import UserSearch from 'lucide-react-native/icons/user-search';
+import { type ReactElement, useCallback } from 'react';
 
-export function DuplicatesScreen(_props: ScreenProps<'Duplicates'>): null {
-  return null;
+import { LargeTitle } from '../../components/LargeTitle';
+import { ProgressView } from '../../components/ProgressView';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { StatusView } from '../../components/StatusView';
+import { TopBar } from '../../components/TopBar';
+import { useScreenContentStyle } from '../../components/useScreenContentStyle';
+import type { DuplicatePair } from '../../domain/duplicates/findDuplicates';
+import { formatCount } from '../../domain/formatting/formatCount';
+import type { ScreenProps } from '../routes';
+import { DuplicatePairCard } from './DuplicatePairCard';
+import { useDuplicatePairs } from './useDuplicatePairs';
+
+const TITLE = 'Duplicates';
+
+export function DuplicatesScreen({ navigation }: ScreenProps<'Duplicates'>): ReactElement {
+  const { pairs, fraction } = useDuplicatePairs();
+  const contentStyle = useScreenContentStyle();
+  const goBack = (): void => navigation.goBack();
+  const openPair = useCallback(
+    ({ first, second }: DuplicatePair) =>
+      navigation.navigate('MergePeople', { personIds: [first.id, second.id] }),
+    [navigation],
+  );
+
+  return (
+    <Screen>
+      <TopBar onBack={goBack} />
+      {pairs?.length ? (
+        <FlashList
+          data={pairs}
+          keyExtractor={({ second }) => second.id}
+          contentContainerStyle={contentStyle}
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={
+            <LargeTitle
+              title={TITLE}
+              subtitle={`${formatCount(pairs.length, 'pair')} may be the same person. Tap to compare and merge.`}
+            />
+          }
+          renderItem={({ item }) => <DuplicatePairCard pair={item} onPress={openPair} />}
+        />
+      ) : (
+        <ScrollContent>
+          <LargeTitle title={TITLE} />
+          {pairs ? (
+            <StatusView
+              icon={Sparkles}
+              tint="green"
+              title="No duplicates"
+              message="Everyone seems to be here just once. To merge two people anyway, select them in People."
+            />
+          ) : (
+            <ProgressView
+              icon={UserSearch}
+              title="Looking for duplicates"
+              fraction={fraction}
+              onCancel={goBack}
+            />
+          )}
+        </ScrollContent>
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,41 @@
+import type { Person } from '../people/person';
+import type { TaskRunner } from '../tasks/taskRunner';
+import { CandidateIndex } from './candidateIndex';
+import { isFingerprint } from './fingerprint';
+import { getPhoneSuffix, type Identity, toIdentity } from './identity';
+
+export type PersonIdentity = Identity<Person>;
+
+export interface PersonIndex {
+  /** Includes each person's own id, which Keeper's exports carry as the source id. */
+  bySourceId: Map<string, PersonIdentity>;
+  byFingerprint: Map<string, PersonIdentity>;
+  byEmail: CandidateIndex<PersonIdentity>;
+  byPhoneSuffix: CandidateIndex<PersonIdentity>;
+  byName: CandidateIndex<PersonIdentity>;
+}
+
+export async function createPersonIndex(
+  people: Iterable<Person>,
+  runner: TaskRunner,
+): Promise<PersonIndex> {
+  const index: PersonIndex = {
+    bySourceId: new Map(),
+    byFingerprint: new Map(),
+    byEmail: new CandidateIndex(),
+    byPhoneSuffix: new CandidateIndex(),
+    byName: new CandidateIndex(),
+  };
+  for (const person of people) {
+    const identity = toIdentity(person);
+    index.bySourceId.set(person.id, identity);
+    for (const sourceId of person.sourceIds) {
+      (isFingerprint(sourceId) ? index.byFingerprint : index.bySourceId).set(sourceId, identity);
+    }
+    for (const key of identity.emailKeys) index.byEmail.add(key, identity);
+    for (const key of identity.phoneKeys) index.byPhoneSuffix.add(getPhoneSuffix(key), identity);
+    index.byName.add(identity.nameKey, identity);
+    if (runner.isYieldDue()) await runner.yieldNow();
+  }
+  return index;
+}

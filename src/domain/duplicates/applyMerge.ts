@@ -1,0 +1,48 @@
+import type { AppData } from '../data/appData';
+import { putMoments, putPeople, removePeople } from '../data/mutations';
+import type { CalendarDate, Timestamp } from '../dates/calendarDate';
+import { MAX_MOMENT_NOTE_LENGTH, type Moment } from '../moments/moment';
+import type { MergePlan } from './planMerge';
+
+interface MergeContext {
+  today: CalendarDate;
+  now: Timestamp;
+  createId(): string;
+}
+
+/** Values that exceed a limit of the merged person are kept as moments on their timeline. */
+export function applyMerge(
+  data: AppData,
+  { person, removedPersonId, movedMoments, overflows }: MergePlan,
+  { today, now, createId }: MergeContext,
+): AppData {
+  const recordFields = { personId: person.id, updatedAt: now };
+  const overflowMoments = overflows.flatMap(({ label, text }) =>
+    splitIntoNotes(text).map((note): Moment => ({
+      id: createId(),
+      date: today,
+      title: `More ${label}, from a merged profile`,
+      kind: 'Other',
+      note,
+      createdAt: now,
+      ...recordFields,
+    })),
+  );
+  const moments = movedMoments.map((moment) => ({ ...moment, ...recordFields }));
+  const merged = putPeople(removePeople(data, [removedPersonId]), [{ ...person, updatedAt: now }]);
+  return putMoments(merged, [...moments, ...overflowMoments]);
+}
+
+function splitIntoNotes(text: string): string[] {
+  const characters = Array.from(text);
+  const notes: string[] = [];
+  for (let start = 0; start < characters.length; start += MAX_MOMENT_NOTE_LENGTH) {
+    notes.push(
+      characters
+        .slice(start, start + MAX_MOMENT_NOTE_LENGTH)
+        .join('')
+        .trim(),
+    );
+  }
+  return notes;
+}

@@ -1,0 +1,69 @@
+import { FlashList } from '@shopify/flash-list';
+import Info from 'lucide-react-native/icons/info';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BottomBar } from '../../components/BottomBar';
+import { Button } from '../../components/Button';
+import { LargeTitle } from '../../components/LargeTitle';
+import { ListGroupItem } from '../../components/ListGroupItem';
+import { Notice } from '../../components/Notice';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { useScreenContentStyle } from '../../components/useScreenContentStyle';
+import type { CsvColumn, CsvMapping } from '../../domain/contactImport/csvColumn';
+import { spacing } from '../../theme/metrics';
+import { ColumnFieldSheet } from './ColumnFieldSheet';
+import { ColumnRow } from './ColumnRow';
+import { StepFrame } from './StepFrame';
+
+interface ColumnMappingStepProps {
+  columns: CsvColumn[];
+  /** Why the file cannot be read with the current mapping. */
+  message?: string;
+  onBack: () => void;
+  onApply: (mapping: CsvMapping) => void;
+}
+
+export function ColumnMappingStep(props: ColumnMappingStepProps): ReactElement {
+  const { message, onBack, onApply } = props;
+  const [columns, setColumns] = useState(props.columns);
+  const [editedColumn, setEditedColumn] = useState<CsvColumn | null>(null);
+  // An export from an address book has dozens of blank columns.
+  const filledColumns = columns.filter(({ sampleValues }) => sampleValues.length > 0);
+  useAnnouncement(message);
+
+  return (
+    <StepFrame onBack={onBack}>
+      <FlashList
+        data={filledColumns}
+        contentContainerStyle={useScreenContentStyle()}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <LargeTitle title="Columns" subtitle="Tap a column to change what it’s imported as." />
+            {message ? <Notice icon={Info} message={message} /> : null}
+          </View>
+        }
+        renderItem={({ item, index }) => (
+          <ListGroupItem isFirst={index === 0} isLast={index === filledColumns.length - 1}>
+            <ColumnRow column={item} onPress={() => setEditedColumn(item)} />
+          </ListGroupItem>
+        )}
+      />
+      <BottomBar>
+        <Button title="Continue" onPress={() => onApply(columns.map(({ field }) => field))} />
+      </BottomBar>
+      <ColumnFieldSheet
+        column={editedColumn}
+        onClose={() => setEditedColumn(null)}
+        onSelect={(field) => {
+          setColumns(
+            columns.map((column) => (column === editedColumn ? { ...column, field } : column)),
+          );
+          setEditedColumn(null);
+        }}
+      />
+    </StepFrame>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: spacing.lg, paddingBottom: spacing.lg } });

@@ -1,0 +1,51 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import type { ReactElement } from 'react';
+
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { ScrollContent } from '../../components/ScrollContent';
+import { StatusView } from '../../components/StatusView';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import type { DateOrder, DateOrderQuestion } from '../../domain/contactImport/contactFileResult';
+import { StepFrame } from './StepFrame';
+
+const DATE_ORDERS = [
+  { order: 'dayFirst', label: 'Day first' },
+  { order: 'monthFirst', label: 'Month first' },
+] as const;
+
+interface DateOrderStepProps {
+  question: DateOrderQuestion;
+  onBack: () => void;
+  onAnswer: (columnIndex: number, order: DateOrder) => void;
+}
+
+export function DateOrderStep({ question, onBack, onAnswer }: DateOrderStepProps): ReactElement {
+  const { columnIndex, header, sampleValue, readings } = question;
+  const title = `Which date is ${sampleValue}?`;
+  useAnnouncement(title);
+  return (
+    <StepFrame onBack={onBack}>
+      <ScrollContent>
+        <StatusView
+          icon={CalendarDays}
+          tint="blue"
+          title={title}
+          message={`The dates under “${header}” can be read both ways. Your answer applies to the whole column.`}
+        >
+          <ListGroup>
+            {DATE_ORDERS.map(({ order, label }) => (
+              <ListRow
+                key={order}
+                title={readings[order]}
+                subtitle={label}
+                hasChevron
+                onPress={() => onAnswer(columnIndex, order)}
+              />
+            ))}
+          </ListGroup>
+        </StatusView>
+      </ScrollContent>
+    </StepFrame>
+  );
+}

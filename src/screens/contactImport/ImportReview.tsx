@@ -1,0 +1,126 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { type ReactElement, useState } from 'react';
+
+import { DiscardChangesDialog } from '../../components/overlays/DiscardChangesDialog';
+import { ProgressView } from '../../components/ProgressView';
+import { ScrollContent } from '../../components/ScrollContent';
+import type { CsvMapping } from '../../domain/contactImport/csvColumn';
+import { DEFAULT_IMPORT_BATCH } from '../../domain/contactMatching/importBatch';
+import { formatPersonCount } from '../../domain/formatting/formatCount';
+import { TaskCancelledError } from '../../domain/tasks/taskRunner';
+import { importContacts, type ImportSummary } from '../../store/contactImport/importContacts';
+import { type ImportPreview, listPreviewIssues } from '../../store/contactImport/importPreview';
+import { useStore } from '../../store/storeContext';
+import { FailureStep } from '../backup/FailureStep';
+import { useCancellableTask } from '../backup/useCancellableTask';
+import { BatchOptions } from './BatchOptions';
+import { ColumnMappingStep } from './ColumnMappingStep';
+import type { ImportSource } from './importStep';
+import { PreviewIntro } from './PreviewIntro';
+import { PreviewList } from './PreviewList';
+import { StepFrame } from './StepFrame';
+import { SummaryStep } from './SummaryStep';
+import { useEntrySelection } from './useEntrySelection';
+
+const IMPORT_FAILURE = {
+  title: 'Could not import',
+  message: 'Storage may be full. Free up some space, then try again.',
+};
+
+export interface ImportReviewProps {
+  source: ImportSource;
+  preview: ImportPreview;
+  onBack: () => void;
+  onShareMore: () => void;
+  onApplyMapping: (mapping: CsvMapping) => void;
+}
+
+/** The steps from the preview to the summary. The user's choices outlast a cancelled import. */
+export function ImportReview(props: ImportReviewProps): ReactElement {
+  const { source, preview, onBack } = props;
+  const store = useStore();
+  const selection = useEntrySelection(preview.entries);
+  const [batch, setBatch] = useState(DEFAULT_IMPORT_BATCH);
+  const [step, setStep] = useState<'list' | 'columns' | 'importing' | 'failed'>('list');
+  const [summary, setSummary] = useState<ImportSummary | null>(null);
+  const [isConfirmingBack, setIsConfirmingBack] = useState(false);
+  const { fraction, startTask, cancelTask } = useCancellableTask();
+  const showList = (): void => setStep('list');
+  const listSelectedEntries = (): ImportPreview['entries'] =>
+    preview.entries.filter(({ id }) => selection.selectedIds.has(id));
+
+  async function importSelection(): Promise<void> {
+    const entries = listSelectedEntries();
+    setStep('importing');
+    try {
+      const result = await importContacts(store, entries, batch, startTask());
+      store.services.haptics.playFeedback('success');
+      setSummary({ ...result, issues: [...listPreviewIssues(preview, entries), ...result.issues] });
+    } catch (error) {
+      setStep(error instanceof TaskCancelledError ? 'list' : 'failed');
+    }
+  }
+
+  if (summary) {
+    const hasPossibleDuplicates = listSelectedEntries().some(({ possibleMatch }) => possibleMatch);
+    return (
+      <SummaryStep
+        summary={summary}
+        hasPossibleDuplicates={hasPossibleDuplicates}
+        onRestart={onBack}
+      />
+    );
+  }
+  if (step === 'columns' && source.columns) {
+    return (
+      <ColumnMappingStep
+        columns={source.columns}
+        onBack={showList}
+        onApply={props.onApplyMapping}
+      />
+    );
+  }
+  if (step === 'failed') {
+    return (
+      <StepFrame onBack={showList}>
+        <FailureStep failure={IMPORT_FAILURE} retryTitle="Try again" onRetry={importSelection} />
+      </StepFrame>
+    );
+  }
+  if (step === 'importing') {
+    return (
+      <StepFrame onBack={cancelTask}>
+        <ScrollContent>
+          <ProgressView
+            icon={UserPlus}
+            title={`Importing ${formatPersonCount(selection.selectedIds.size)}`}
+            message="Keep Keeper open until this finishes."
+            fraction={fraction}
+            onCancel={fraction < 1 ? cancelTask : undefined}
+          />
+        </ScrollContent>
+      </StepFrame>
+    );
+  }
+  return (
+    <StepFrame
+      title="Choose people"
+      onBack={selection.hasToggledEntry ? () => setIsConfirmingBack(true) : onBack}
+    >
+      <PreviewList entries={preview.entries} selection={selection} onImport={importSelection}>
+        <PreviewIntro source={source} entries={preview.entries} onShareMore={props.onShareMore} />
+        <BatchOptions
+          batch={batch}
+          onChange={setBatch}
+          columns={source.columns}
+          onEditColumns={() => setStep('columns')}
+        />
+      </PreviewList>
+      <DiscardChangesDialog
+        isOpen={isConfirmingBack}
+        onClose={() => setIsConfirmingBack(false)}
+        onConfirm={onBack}
+      />
+    </StepFrame>
+  );
+}

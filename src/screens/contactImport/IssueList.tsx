@@ -1,0 +1,38 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ListGroupItem } from '../../components/ListGroupItem';
+import { ListRow } from '../../components/ListRow';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useScreenContentStyle } from '../../components/useScreenContentStyle';
+import type { ImportIssue } from '../../domain/contactImport/importedContact';
+import { spacing } from '../../theme/metrics';
+
+interface IssueListProps {
+  issues: readonly ImportIssue[];
+  /** Scrolls with the list, above it. */
+  children: ReactNode;
+}
+
+export function IssueList({ issues, children }: IssueListProps): ReactElement {
+  return (
+    <FlashList
+      data={issues}
+      contentContainerStyle={useScreenContentStyle()}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {children}
+          {issues.length > 0 && <SectionHeader title="Left out or changed" />}
+        </View>
+      }
+      renderItem={({ item: { subject, reason }, index }) => (
+        <ListGroupItem isFirst={index === 0} isLast={index === issues.length - 1}>
+          <ListRow title={subject} subtitle={reason} />
+        </ListGroupItem>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: spacing.lg } });

@@ -1,0 +1,56 @@
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import CopyCheck from 'lucide-react-native/icons/copy-check';
+import ImageIcon from 'lucide-react-native/icons/image';
+import UserPen from 'lucide-react-native/icons/user-pen';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+
+import { BADGE_DIVIDER_INSET, IconBadge } from '../../components/IconBadge';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { formatCount } from '../../domain/formatting/formatCount';
+import type { ImportSummary } from '../../store/contactImport/importContacts';
+
+const COUNT_ROWS = [
+  {
+    key: 'updatedCount',
+    icon: UserPen,
+    tint: 'blue',
+    one: 'person has new details',
+    many: 'people have new details',
+  },
+  {
+    key: 'unchangedCount',
+    icon: Check,
+    tint: 'green',
+    one: 'person was up to date',
+    many: 'people were up to date',
+  },
+  {
+    key: 'repeatedCardCount',
+    icon: CopyCheck,
+    tint: 'yellow',
+    one: 'repeated contact combined',
+    many: 'repeated contacts combined',
+  },
+  { key: 'photoCount', icon: ImageIcon, tint: 'orange', one: 'photo', many: 'photos' },
+  { key: 'momentCount', icon: Clock, tint: 'teal', one: 'moment', many: 'moments' },
+  { key: 'circleCount', icon: Users, tint: 'purple', one: 'new circle', many: 'new circles' },
+] as const;
+
+export function SummaryCounts({ summary }: { summary: ImportSummary }): ReactElement | null {
+  const rows = COUNT_ROWS.filter(({ key }) => summary[key] > 0);
+  if (rows.length === 0) return null;
+  return (
+    <ListGroup dividerInset={BADGE_DIVIDER_INSET}>
+      {rows.map(({ key, icon, tint, one, many }) => (
+        <ListRow
+          key={key}
+          title={formatCount(summary[key], one, many)}
+          leading={<IconBadge icon={icon} tint={tint} />}
+        />
+      ))}
+    </ListGroup>
+  );
+}

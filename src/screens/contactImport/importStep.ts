@@ -1,0 +1,20 @@
+import type { DateOrderQuestion } from '../../domain/contactImport/contactFileResult';
+import type { CsvColumn } from '../../domain/contactImport/csvColumn';
+import type { ImportPreview } from '../../store/contactImport/importPreview';
+import type { Failure } from '../backup/describeFailure';
+
+export interface ImportSource {
+  /** The file's name, or a name for the address book. */
+  title: string;
+  /** `null` unless the source is a CSV file. */
+  columns: CsvColumn[] | null;
+  isAccessLimited: boolean;
+}
+
+export type ImportStep =
+  /** `waiting` lasts while a system picker or permission prompt is open. */
+  | { name: 'source' | 'waiting' | 'reading' | 'accessDenied' }
+  | { name: 'fileFailed' | 'deviceFailed'; failure: Failure }
+  | { name: 'columns'; columns: CsvColumn[]; message: string }
+  | { name: 'dateOrder'; question: DateOrderQuestion }
+  | { name: 'preview'; source: ImportSource; preview: ImportPreview };
