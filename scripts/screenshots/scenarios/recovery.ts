@@ -8,7 +8,7 @@ import {
   type Snapshot,
 } from '../../../src/store/snapshots/snapshot';
 import { PREVIEW_TODAY } from '../../browser/openApp';
-import { fillField, tap } from '../../browser/pageActions';
+import { fillField, findControl, tap } from '../../browser/pageActions';
 import type { Scenario } from '../scenario';
 
 /** IndexedDB must store the preview's writes before a reload. */
@@ -131,11 +131,11 @@ export const SCENARIOS: Scenario[] = [
   {
     name: 'recovery-render-error',
     async run(page) {
-      // Every avatar with a photo asks for its URI while rendering.
-      await page.evaluate(() =>
-        Reflect.deleteProperty(window.keeperServices.fileStorage, 'getUri'),
-      );
-      await tap(page, 'People');
+      await openSnapshots(page);
+      await findControl(page, NEWEST_SNAPSHOT_NAME).waitFor();
+      // The next render of the list formats its counts, and throws.
+      await page.evaluate(() => Reflect.deleteProperty(Intl.NumberFormat.prototype, 'format'));
+      await tap(page, NEWEST_SNAPSHOT_NAME);
       await page.getByRole('heading', { name: 'Something went wrong' }).waitFor();
     },
   },

@@ -25,7 +25,7 @@ export function RenderErrorScreen({ onRetry }: { onRetry: () => void }): ReactEl
         <StatusView
           icon={LifeBuoy}
           title={TITLE}
-          message="Keeper couldn’t show this screen. Everything you’ve saved is still on this phone."
+          message="Keeper couldn’t show this screen. Everything you’ve saved is still here."
         >
           <Button title="Retry" onPress={onRetry} />
           {canExport && (

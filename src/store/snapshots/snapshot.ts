@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { timestampSchema } from '../../domain/validation/fieldSchemas';
 import type { FileLocation } from '../../services/fileStorage';
 
 /** The content of a summary file, which is what makes a snapshot exist. */
@@ -10,7 +11,7 @@ export const snapshotSchema = v.object({
   reason: v.picklist(['daily', 'beforeImport', 'beforeRestore']),
   /** The local date that the snapshot represents. There is one `daily` snapshot per date. */
   date: v.string(),
-  createdAt: v.string(),
+  createdAt: timestampSchema,
   personCount: v.number(),
   momentCount: v.number(),
   /** Each file is in the photo directory or, once no person has it, in the snapshot directory. */
