@@ -5,6 +5,8 @@ import { type ParsedTokenInfo, Tokenizer, TokenType } from '@streamparser/json';
 const STRING_BUFFER_SIZE = 64 * 1024;
 const PHOTO_KEY = '"photoData":';
 
+export type JsonToken = Omit<ParsedTokenInfo, 'offset'>;
+
 export interface BackupTokenizer {
   write(bytes: Uint8Array): void;
   /** Throws when the input ends inside a token. */
@@ -17,7 +19,7 @@ export interface BackupTokenizer {
  * instead. A photo that this misses (after whitespace, or with its key split between two chunks)
  * goes through the library and gives the same token.
  */
-export function createBackupTokenizer(onToken: (token: ParsedTokenInfo) => void): BackupTokenizer {
+export function createBackupTokenizer(onToken: (token: JsonToken) => void): BackupTokenizer {
   const decoder = new TextDecoder('utf-8', { fatal: true });
   const tokenizer = new Tokenizer({ stringBufferSize: STRING_BUFFER_SIZE });
   tokenizer.onToken = onToken;

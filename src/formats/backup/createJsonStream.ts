@@ -1,9 +1,9 @@
-import { type ParsedTokenInfo, TokenParser, TokenType } from '@streamparser/json';
+import { TokenParser, TokenType } from '@streamparser/json';
 
 import { InvalidBackupError, NewerBackupError } from '../../domain/backup/backupErrors';
 import { BACKUP_LIMITS } from '../../domain/backup/backupLimits';
 import { TRUNCATED_FILE_REASON } from './checkFileEnds';
-import { createBackupTokenizer } from './createBackupTokenizer';
+import { createBackupTokenizer, type JsonToken } from './createBackupTokenizer';
 
 export interface JsonStreamListener {
   /** Called when the top-level property `key` turns out to be an array. */
@@ -38,7 +38,7 @@ export function createJsonStream(paths: string[], listener: JsonStreamListener):
     parser.write(tokenInfo);
   });
 
-  function trackTopLevelToken({ token, value }: ParsedTokenInfo): void {
+  function trackTopLevelToken({ token, value }: JsonToken): void {
     if (isKeyExpected) topLevelKey = String(value);
     if (token === TokenType.LEFT_BRACKET) listener.onArrayStart(topLevelKey);
     isKeyExpected = token === TokenType.COMMA;

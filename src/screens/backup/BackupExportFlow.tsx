@@ -39,7 +39,7 @@ export function BackupExportFlow({ onClose }: { onClose: () => void }): ReactEle
   return (
     <Screen>
       <TopBar onBack={onClose} title={step.name === 'intro' ? undefined : 'Export backup'} />
-      {step.name === 'intro' && <ExportIntroStep onStart={createBackup} />}
+      {step.name === 'intro' && <ExportIntroStep onStart={() => void createBackup()} />}
       {step.name === 'exporting' && (
         <ScrollContent>
           <ProgressView
@@ -53,7 +53,11 @@ export function BackupExportFlow({ onClose }: { onClose: () => void }): ReactEle
       )}
       {step.name === 'ready' && <ExportReadyStep backup={step.backup} onDone={onClose} />}
       {step.name === 'failed' && (
-        <FailureStep failure={step.failure} retryTitle="Try again" onRetry={createBackup} />
+        <FailureStep
+          failure={step.failure}
+          retryTitle="Try again"
+          onRetry={() => void createBackup()}
+        />
       )}
     </Screen>
   );

@@ -21,7 +21,12 @@ export function BackupImportScreen({ navigation }: ScreenProps<'BackupImport'>):
   return (
     <Screen>
       <TopBar onBack={goBack} title={isIntro ? undefined : 'Import backup'} />
-      {isIntro && <ImportIntroStep isPicking={step.name === 'picking'} onChooseFile={chooseFile} />}
+      {isIntro && (
+        <ImportIntroStep
+          isPicking={step.name === 'picking'}
+          onChooseFile={() => void chooseFile()}
+        />
+      )}
       {step.name === 'reading' && (
         <ScrollContent>
           <ProgressView
@@ -38,7 +43,7 @@ export function BackupImportScreen({ navigation }: ScreenProps<'BackupImport'>):
           fileName={step.fileName}
           backup={step.backup}
           preview={step.preview}
-          onImport={applyImport}
+          onImport={(mode) => void applyImport(mode)}
         />
       )}
       {step.name === 'importing' && (
@@ -54,7 +59,11 @@ export function BackupImportScreen({ navigation }: ScreenProps<'BackupImport'>):
       )}
       {step.name === 'done' && <ImportDoneStep contents={step.contents} onDone={goBack} />}
       {step.name === 'failed' && (
-        <FailureStep failure={step.failure} retryTitle="Choose a file" onRetry={chooseFile} />
+        <FailureStep
+          failure={step.failure}
+          retryTitle="Choose a file"
+          onRetry={() => void chooseFile()}
+        />
       )}
     </Screen>
   );

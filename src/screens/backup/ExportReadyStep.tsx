@@ -102,14 +102,14 @@ export function ExportReadyStep({ backup, onDone }: ExportReadyStepProps): React
           icon={FolderDown}
           variant={isDelivered ? 'secondary' : 'primary'}
           isDisabled={isBusy}
-          onPress={saveFile}
+          onPress={() => void saveFile()}
         />
         <Button
           title="Share"
           icon={Share}
           variant="secondary"
           isDisabled={isBusy}
-          onPress={shareFile}
+          onPress={() => void shareFile()}
         />
         {isDelivered && <Button title="Done" isDisabled={isBusy} onPress={onDone} />}
       </BottomBar>

@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { type ReactElement, useRef } from 'react';
-import type { ScrollView } from 'react-native';
+import type { ScrollViewInstance } from 'react-native';
 
 import { ListGroup } from '../../components/ListGroup';
 import { Screen } from '../../components/Screen';
@@ -13,7 +13,7 @@ import { PeopleSection } from './PeopleSection';
 import { RemindersSection } from './RemindersSection';
 
 export function SettingsScreen(): ReactElement {
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollRef = useRef<ScrollViewInstance>(null);
   useScrollToTop(scrollRef);
 
   return (

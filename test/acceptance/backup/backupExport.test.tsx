@@ -56,7 +56,10 @@ test('an export on a full phone says how much space to free', async () => {
 test('Cancel stops an export and leaves no file', async () => {
   const services = await renderApp(records);
   const { openReader } = services.fileStorage;
-  const { promise: resumed, resolve: resume } = Promise.withResolvers<void>();
+  let resume;
+  const resumed = new Promise((resolve) => {
+    resume = resolve;
+  });
   services.fileStorage.openReader = (file) => resumed.then(() => openReader(file));
   await createBackup();
   await tap('Cancel');
