@@ -22,7 +22,9 @@ const SAMPLE_ROW_COUNT = 20;
 /** The share of sample rows that must have one width for unlabelled text to count as a table. */
 const MIN_CONSISTENT_ROW_RATIO = 0.6;
 /** A date, a phone number or an email address, none of which occurs in a header. */
-const DATA_CELL_PATTERN = /@|\d{4}|\d[./-]\d/;
+const DATA_CELL_PATTERN = /@|^\s*[+(\d][\d\s()./-]{4,}$/;
+/** A data row can match a header or two by chance, with cells such as "Friend" or "Mobile". */
+const MAX_CHANCE_MATCH_COUNT = 2;
 
 /**
  * Chooses the delimiter and the header row together, by the number of recognised headers.
@@ -69,9 +71,10 @@ function findRecognizedHeader(samples: Sample[]): CsvLayout | null {
 function scoreHeaderRow({ cells }: CsvRow): number {
   const headers = cells.slice(0, MAX_CSV_COLUMN_COUNT).filter((cell) => cell.trim() !== '');
   const fields = headers.map(recognizeHeader).filter((field) => field !== null);
-  const isTitleOrData =
-    headers.length === 1 || headers.some((cell) => DATA_CELL_PATTERN.test(cell));
-  if (fields.length === 0 || (isTitleOrData && !hasNameField(fields))) return 0;
+  const isTitle = headers.length === 1 && !hasNameField(fields);
+  const isData =
+    fields.length <= MAX_CHANCE_MATCH_COUNT && headers.some((cell) => DATA_CELL_PATTERN.test(cell));
+  if (fields.length === 0 || isTitle || isData) return 0;
   return fields.length + headers.length / (MAX_CSV_COLUMN_COUNT + 1);
 }
 

@@ -39,6 +39,18 @@ describe('CSV layout', () => {
     });
   });
 
+  test('reads a quoted cell after a space', async () => {
+    expect((await readFirstContact('Name, Notes, City\nMara, "tea, cake", Lyon')).notes).toBe(
+      'tea, cake',
+    );
+  });
+
+  test('does not take a data row with a word such as "Mobile" for the header', async () => {
+    expect(await readContent('Mara,Mobile,555 0100\nIvo,Home,555 0101')).toMatchObject({
+      columns: [{ header: 'Column 1', sampleValues: ['Mara', 'Ivo'] }, {}, {}],
+    });
+  });
+
   test('reports cells beyond the last heading', async () => {
     expect((await readContacts('Name,City\nMara,Lyon,France')).issues).toEqual([
       { subject: 'Mara', reason: '“France” was left out: its column has no heading' },
@@ -95,6 +107,19 @@ describe('CSV columns', () => {
       birthMonth: 4,
       birthYear: 1990,
     });
+  });
+
+  test.each(['Friend name,City\nMara,Lyon', 'Contact,Name\n555 0100,Mara'])(
+    'finds the name column of %j',
+    async (text) => {
+      expect((await readFirstContact(text)).name).toBe('Mara');
+    },
+  );
+
+  test('keeps a birthday column of whole dates beside a month column', async () => {
+    expect((await readContent('Name,Birthday,Month\nMara,03/04/1985,March')).status).toBe(
+      'needsDateOrder',
+    );
   });
 
   test('reads the labels, lists and groups of a Google export', async () => {

@@ -22,7 +22,7 @@ export async function readCsv(
   const table = await readCsvTable(source, context);
   if (table.rows.length === 0)
     throw new ContactFileError('This file has headings but no contacts.');
-  const mapping = choices.mapping ?? recognizeColumns(table.headers);
+  const mapping = choices.mapping ?? recognizeColumns(table.headers, table.rows);
   const columns = await describeColumns(table, mapping, context);
   if (!hasNameField(mapping)) {
     const message = 'Keeper couldn’t tell which column has the names. Choose it to continue.';

@@ -14,13 +14,16 @@ export interface CsvTable {
 /** The share of the progress bar for parsing. Reading the rows takes the rest of the read share. */
 export const PARSE_PROGRESS_SHARE = READ_PROGRESS_SHARE / 2;
 
+/** papaparse recognises an opening quotation mark only directly after the delimiter. */
+const PADDED_QUOTE_PATTERN = /([,;]) {1,8}"(?!")/g;
+
 export async function readCsvTable(source: TextSource, { runner }: ReadContext): Promise<CsvTable> {
   const chunks: string[] = [];
   for (let chunk = await source.read(); chunk !== null; chunk = await source.read()) {
     chunks.push(chunk);
     if (runner.isYieldDue()) await runner.yieldNow();
   }
-  const text = chunks.join('');
+  const text = chunks.join('').replace(PADDED_QUOTE_PATTERN, '$1"');
   const { delimiter, headers, firstDataRowNumber } = detectCsvLayout(text);
 
   const rows: CsvRow[] = [];

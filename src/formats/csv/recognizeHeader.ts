@@ -3,7 +3,7 @@ import { foldText } from '../../domain/text/foldText';
 
 /** Whole headers, as `toHeaderKey` writes them. */
 const KEYS_BY_FIELD: Partial<Record<CsvField, string>> = {
-  name: 'name names fullname displayname contact contactname person friend who anzeigename vollstandigername nom nomcomplet nombre nombrecompleto nome naam',
+  name: 'name names fullname displayname contactname anzeigename vollstandigername nom nomcomplet nombre nombrecompleto nome naam',
   firstName: 'firstname givenname first forename vorname prenom voornaam',
   middleName: 'middlename additionalname middle weiterevornamen',
   lastName:
@@ -39,6 +39,10 @@ const FIELDS_BY_KEY = new Map(
 
 /** Words anywhere in a folded header. The first match decides, and `null` excludes the header. */
 const FIELDS_BY_WORD: [pattern: RegExp, field: CsvField | null][] = [
+  [
+    /^(?:their |next )?(?:birthday|birth date|date of birth|dob)(?: date| dd| mm| yyyy)*$/,
+    'birthday',
+  ],
   [/phonetic|\b(?:type?|name|code|birth|format|status|opt|verified|extension)\b|geburts/, null],
   [/\be ?mail|^mail\b|courriel|correo/, 'email'],
   [/phone|telefon|mobil|\b(?:cell|tel|fax|pager|handy|movil|portable|whatsapp)\b/, 'phone'],

@@ -42,7 +42,7 @@ export function ContactExportScreen({ navigation }: ScreenProps<'ContactExport'>
     try {
       setStep({ name: 'ready', contactExport: await exportContacts(store, format, startTask()) });
     } catch (error) {
-      setStep({ name: error instanceof TaskCancelledError ? 'format' : 'failed' });
+      setStep(error instanceof TaskCancelledError ? { name: 'format' } : { name: 'failed' });
     }
   }
 
@@ -70,7 +70,7 @@ export function ContactExportScreen({ navigation }: ScreenProps<'ContactExport'>
         <FormatStep
           format={format}
           onChangeFormat={setFormat}
-          onExport={createFile}
+          onExport={() => void createFile()}
           onOpenBackup={() => navigation.replace('BackupExport')}
         />
       )}
@@ -88,7 +88,11 @@ export function ContactExportScreen({ navigation }: ScreenProps<'ContactExport'>
         <FileReadyStep contactExport={step.contactExport} onDone={closeScreen} />
       )}
       {step.name === 'failed' && (
-        <FailureStep failure={WRITE_FAILURE} retryTitle="Try again" onRetry={createFile} />
+        <FailureStep
+          failure={WRITE_FAILURE}
+          retryTitle="Try again"
+          onRetry={() => void createFile()}
+        />
       )}
     </Screen>
   );

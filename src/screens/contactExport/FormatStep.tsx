@@ -48,10 +48,7 @@ export function FormatStep({
   return (
     <>
       <ScrollContent>
-        <LargeTitle
-          title="Export contacts"
-          subtitle="Take your people to another app. Nothing changes in Keeper."
-        />
+        <LargeTitle title="Export contacts" subtitle="Take a copy of your people to another app." />
         <View role="radiogroup" aria-label="Format">
           <ListGroup dividerInset={isNarrow ? undefined : BADGE_DIVIDER_INSET}>
             {EXPORT_FORMATS.map((option) => {
