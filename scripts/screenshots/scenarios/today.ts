@@ -5,6 +5,15 @@ import type { Scenario } from '../scenario';
 
 const END_OF_LIST_DISTANCE = 5000;
 
+async function scrollToEnd(page: Page): Promise<void> {
+  // Local times appear once the city dataset has loaded, and make the rows taller.
+  await page
+    .getByText(/ there$/)
+    .first()
+    .waitFor();
+  await scrollBy(page, END_OF_LIST_DISTANCE);
+}
+
 async function finishOverdueList(page: Page): Promise<void> {
   await tap(
     page,
@@ -12,6 +21,7 @@ async function finishOverdueList(page: Page): Promise<void> {
     /^Talked today with Priya/,
     /^Talked today with Sofia/,
   );
+  await page.getByRole('button', { name: 'Undo' }).waitFor({ state: 'hidden' });
 }
 
 async function addPerson(page: Page, name: string): Promise<void> {
@@ -24,14 +34,14 @@ export const SCENARIOS: Scenario[] = [
   { name: 'today-first-run', dataset: 'none' },
   { name: 'today-first-run-small', dataset: 'none', width: 320, height: 660 },
   { name: 'today-typical' },
-  { name: 'today-reach-out', run: (page) => scrollBy(page, END_OF_LIST_DISTANCE) },
-  { name: 'today-snooze-mode', run: (page) => tap(page, 'Snooze') },
+  { name: 'today-reach-out', run: scrollToEnd },
+  { name: 'today-snooze-mode', run: (page) => tap(page, 'Snooze').then(() => scrollToEnd(page)) },
   { name: 'today-snooze-sheet', run: (page) => tap(page, 'Snooze', 'Snooze Jonas Weber') },
   { name: 'today-caught-up', run: finishOverdueList },
   { name: 'today-nothing-due', dataset: 'none', run: (page) => addPerson(page, 'Mara Lindqvist') },
   { name: 'today-very-many', dataset: 'large' },
   { name: 'today-missed', dataset: 'large', run: (page) => scrollBy(page, 640) },
-  { name: 'today-narrow', width: 320, run: (page) => scrollBy(page, END_OF_LIST_DISTANCE) },
+  { name: 'today-narrow', width: 320, run: scrollToEnd },
   { name: 'today-large-text', width: 320, fontScale: 2 },
   {
     name: 'today-large-text-rows',

@@ -30,23 +30,26 @@ export function groupRemindersByDate(
   const days = Array.from({ length: countDaysBetween(today, endDate) + 1 }, (_, dayIndex) =>
     createEmptyDay(addDays(today, dayIndex)),
   );
-  const daysByDate = new Map(days.map((day) => [day.date, day]));
-  const daysByNoticeDate = new Map(days.map((day) => [addDays(day.date, advanceNoticeDays), day]));
+  const dayIndexesByDate = new Map(days.map(({ date }, dayIndex) => [date, dayIndex]));
+  const getDayIndex = (date: CalendarDate): number =>
+    dayIndexesByDate.get(date) ?? countDaysBetween(today, date);
 
   for (const event of listEvents(people, today, addDays(endDate, advanceNoticeDays))) {
-    const day = daysByDate.get(event.date);
+    const dayIndex = getDayIndex(event.date);
+    const day = days[dayIndex];
     (event.label === null ? day?.birthdays : day?.importantDates)?.push(event);
     if (advanceNoticeDays > 0 && !event.person.isDeceased) {
-      daysByNoticeDate.get(event.date)?.advanceNotices.push(event);
+      days[dayIndex - advanceNoticeDays]?.advanceNotices.push(event);
     }
   }
   for (const followUp of listDueFollowUps(people, endDate)) {
-    daysByDate.get(followUp.date)?.followUps.push(followUp);
+    days[getDayIndex(followUp.date)]?.followUps.push(followUp);
   }
   for (const duePerson of listDuePeople(data, today)) {
-    days[countDaysUntilListed(duePerson, data, today)]?.newlyOverduePeople.push(duePerson.person);
+    const dayIndex = countDaysUntilListed(duePerson, data, today);
+    if (dayIndex >= 0) days[dayIndex]?.newlyOverduePeople.push(duePerson.person);
   }
-  return days.filter((day) => day.date >= startDate && listRemindedPeople(day).length > 0);
+  return days.filter((day) => day.date >= startDate && hasReminders(day));
 }
 
 /** Lists one person per reminder, so a person can appear several times. */
@@ -54,6 +57,13 @@ export function listRemindedPeople(day: DailyReminders): Person[] {
   return [...day.birthdays, ...day.importantDates, ...day.followUps, ...day.advanceNotices]
     .map(({ person }) => person)
     .concat(day.newlyOverduePeople);
+}
+
+function hasReminders(day: DailyReminders): boolean {
+  const { birthdays, importantDates, followUps, advanceNotices, newlyOverduePeople } = day;
+  return [birthdays, importantDates, followUps, advanceNotices, newlyOverduePeople].some(
+    (reminders) => reminders.length > 0,
+  );
 }
 
 function createEmptyDay(date: CalendarDate): DailyReminders {

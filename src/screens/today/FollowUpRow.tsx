@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactElement } from 'react';
 
-import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import { countDaysBetween } from '../../domain/dates/calendarDate';
 import { formatDaysAgo } from '../../domain/formatting/durations';
 import type { DueFollowUp } from '../../domain/today/listDueFollowUps';
@@ -22,12 +22,11 @@ export const FollowUpRow = memo(function FollowUpRow({
       person={person}
       subtitle={daysAgo === 0 ? text : `${text} · due ${formatDaysAgo(daysAgo)}`}
       action={
-        <Button
-          title="Done"
-          label={`Done: ${text}`}
-          variant="tonal"
+        <IconButton
           icon={Check}
-          isCompact
+          label={`Done: ${text}`}
+          color="accent"
+          isOutlined
           onPress={() => completeFollowUp(store, person.id, followUpId)}
         />
       }

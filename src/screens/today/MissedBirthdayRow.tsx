@@ -10,13 +10,12 @@ import { RecordContactButton } from './RecordContactButton';
 export const MissedBirthdayRow = memo(function MissedBirthdayRow({
   person,
   date,
-  age,
-}: Omit<PersonEvent, 'key'>): ReactElement {
+}: Pick<PersonEvent, 'person' | 'date'>): ReactElement {
   const daysAgoText = formatDaysAgo(countDaysBetween(date, useToday()));
   return (
     <PersonTaskRow
       person={person}
-      subtitle={age ? `Turned ${age} · ${daysAgoText}` : `Birthday ${daysAgoText}`}
+      subtitle={`Birthday ${daysAgoText}`}
       action={<RecordContactButton person={person} />}
     />
   );

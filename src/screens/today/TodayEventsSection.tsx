@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { ListGroup } from '../../components/ListGroup';
+import { AVATAR_DIVIDER_INSET } from '../../components/ListGroupItem';
 import { describeEvent, isCelebratedBirthday } from '../../domain/events/describeEvent';
 import type { PersonEvent } from '../../domain/events/listEvents';
 import type { RankedList } from '../../domain/today/rankedList';
-import { AnimatedRowGroup } from './AnimatedRowGroup';
 import { BirthdayCard } from './BirthdayCard';
 import { CollapsibleSection } from './CollapsibleSection';
 import { PersonTaskRow } from './PersonTaskRow';
@@ -31,11 +32,11 @@ function renderEvents(events: readonly PersonEvent[]): ReactElement {
         <BirthdayCard key={event.key} person={event.person} description={describeEvent(event)} />
       ))}
       {rowEvents.length > 0 && (
-        <AnimatedRowGroup>
+        <ListGroup dividerInset={AVATAR_DIVIDER_INSET}>
           {rowEvents.map((event) => (
             <PersonTaskRow key={event.key} person={event.person} subtitle={describeEvent(event)} />
           ))}
-        </AnimatedRowGroup>
+        </ListGroup>
       )}
     </>
   );

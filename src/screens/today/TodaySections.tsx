@@ -1,5 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 
+import { ListGroup } from '../../components/ListGroup';
+import { AVATAR_DIVIDER_INSET } from '../../components/ListGroupItem';
 import { buildTodayLists } from '../../domain/today/buildTodayLists';
 import { useAppData, useToday } from '../../store/storeContext';
 import { BackupReminderCard } from '../backup/BackupReminderCard';
@@ -30,8 +32,8 @@ export function TodaySections(): ReactElement {
         list={missedBirthdays}
         renderItems={(events) => (
           <AnimatedRowGroup>
-            {events.map(({ key, ...event }) => (
-              <MissedBirthdayRow key={key} {...event} />
+            {events.map(({ key, person, date }) => (
+              <MissedBirthdayRow key={key} person={person} date={date} />
             ))}
           </AnimatedRowGroup>
         )}
@@ -52,11 +54,11 @@ export function TodaySections(): ReactElement {
         title="Coming up"
         list={upcomingEvents}
         renderItems={(events) => (
-          <AnimatedRowGroup>
+          <ListGroup dividerInset={AVATAR_DIVIDER_INSET}>
             {events.map(({ key, ...event }) => (
               <UpcomingEventRow key={key} {...event} />
             ))}
-          </AnimatedRowGroup>
+          </ListGroup>
         )}
       />
       {isEmpty ? <NothingDueView lists={lists} /> : <OverdueSection lists={lists} />}

@@ -11,6 +11,7 @@ import { describeEvent, isCelebratedBirthday } from '../../domain/events/describ
 import type { PersonEvent } from '../../domain/events/listEvents';
 import { formatDaysUntil } from '../../domain/formatting/durations';
 import { useToday } from '../../store/storeContext';
+import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import { useEarlyBirthdayNotice } from '../locations/useEarlyBirthdayNotice';
 
 type UpcomingEventRowProps = Omit<PersonEvent, 'key'>;
@@ -21,6 +22,7 @@ export const UpcomingEventRow = memo(function UpcomingEventRow(
   const { person, date } = event;
   const navigation = useNavigation();
   const { formatDate } = useLocale();
+  const isNarrow = useIsNarrowLayout();
   const description = describeEvent(event);
   const daysUntilText = formatDaysUntil(countDaysBetween(useToday(), date));
   const earlyBirthdayNotice = useEarlyBirthdayNotice(person);
@@ -38,7 +40,7 @@ export const UpcomingEventRow = memo(function UpcomingEventRow(
       subtitle={`${description} · ${daysUntilText}`}
       label={labelParts.filter(Boolean).join(', ')}
       leading={<DateBadge date={date} />}
-      trailing={<Avatar person={person} size={36} />}
+      trailing={!isNarrow && <Avatar person={person} size={36} />}
       onPress={() => navigation.navigate('PersonDetail', { personId: person.id })}
     >
       {notice && (
