@@ -16,12 +16,23 @@ export const CITY_COUNTRY_CODES: Record<string, string> = {
   "ZA/Qacha's Nek": 'LS',
 };
 
-/** Zones that the source omits, and that the nearest city does not share. */
+/** Zones that are outdated in the source, or missing there and not those of the nearest city. */
 export const CITY_TIME_ZONES: Record<string, string> = {
   'CA/Fort St. John': 'America/Dawson_Creek',
+  'CL/Cochrane': 'America/Coyhaique',
+  'CL/Coihaique': 'America/Coyhaique',
+  'CL/Puerto Aisen': 'America/Coyhaique',
+  'CL/Puerto Natales': 'America/Punta_Arenas',
+  'CL/Puerto Williams': 'America/Punta_Arenas',
+  'CL/Punta Arenas': 'America/Punta_Arenas',
+  'CL/Rio Verde': 'America/Punta_Arenas',
+  "CL/Villa O'Higgins": 'America/Coyhaique',
+  'MX/Ascension': 'America/Ciudad_Juarez',
+  'MX/Ciudad Juárez': 'America/Ciudad_Juarez',
   'RU/Oymyakon': 'Asia/Ust-Nera',
   'RU/Penza': 'Europe/Moscow',
   'RU/Perm': 'Asia/Yekaterinburg',
+  'US/Winslow': 'America/Phoenix',
 };
 
 /** The name to display, then its aliases. The source's name remains an alias. */

@@ -4,6 +4,8 @@ import { fillField, openPerson, tap } from '../../browser/pageActions';
 import type { Scenario } from '../scenario';
 
 const LARGE_TEXT = { width: 320, fontScale: 2 };
+/** Playwright scrolls the page to reach a control in a sheet that is still sliding in. */
+const SHEET_OPENING_MS = 600;
 
 async function openLyon(page: Page): Promise<void> {
   await tap(page, 'Places', /^France,/, /^Lyon,/);
@@ -14,6 +16,7 @@ export const SCENARIOS: Scenario[] = [
   { name: 'locations-empty', dataset: 'none', run: (page) => tap(page, 'Places') },
   { name: 'locations-many', dataset: 'large', run: (page) => tap(page, 'Places') },
   { name: 'locations-large-text', ...LARGE_TEXT, run: (page) => tap(page, 'Places') },
+  { name: 'locations-narrow', width: 320, run: (page) => tap(page, 'Places') },
   { name: 'locations-by-distance', run: (page) => tap(page, 'Places', 'Sort by distance') },
   { name: 'locations-country', run: (page) => tap(page, 'Places', /^France,/) },
   { name: 'locations-city', run: openLyon },
@@ -30,13 +33,18 @@ export const SCENARIOS: Scenario[] = [
     dataset: 'large',
     async run(page) {
       await tap(page, 'Places', 'Sort by distance');
+      await page.waitForTimeout(SHEET_OPENING_MS);
       await fillField(page, 'City', 'Man');
     },
   },
   { name: 'locations-filter-countries', run: (page) => tap(page, 'People', /Anywhere/) },
   {
     name: 'locations-filter-cities',
-    run: (page) => tap(page, 'People', /Anywhere/, /^France, \d/),
+    async run(page) {
+      await tap(page, 'People', /Anywhere/);
+      await page.waitForTimeout(SHEET_OPENING_MS);
+      await tap(page, /^France, \d/);
+    },
   },
   {
     name: 'locations-time-zone',

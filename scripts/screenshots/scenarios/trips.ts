@@ -23,6 +23,7 @@ async function saveTrip(page: Page, city: string, country: string): Promise<void
 export const SCENARIOS: Scenario[] = [
   { name: 'trip-typical', run: openNextTrip },
   { name: 'trip-large-text', ...LARGE_TEXT, run: openNextTrip },
+  { name: 'trip-narrow', width: 320, run: openNextTrip },
   {
     name: 'trip-met',
     async run(page) {

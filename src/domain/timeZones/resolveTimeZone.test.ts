@@ -5,6 +5,10 @@ test('the zone comes from the city in a country with several zones', () => {
   expect(resolveTimeZone({ city: 'Perth', country: 'Australia' })).toBe('Australia/Perth');
 });
 
+test('a corrected zone replaces the outdated one of the source', () => {
+  expect(resolveTimeZone({ city: 'Ciudad Juárez', country: 'MX' })).toBe('America/Ciudad_Juarez');
+});
+
 test('an unknown village gets the zone of a country with one zone', () => {
   expect(resolveTimeZone({ city: 'Hintertupfing', country: 'Germany' })).toBe('Europe/Berlin');
 });

@@ -11,7 +11,7 @@ import { TopBar } from '../../components/TopBar';
 import { formatPersonCount } from '../../domain/formatting/formatCount';
 import { isNamedGroup, NO_LOCATION_KEY } from '../../domain/locations/groupPeopleByLocation';
 import { resolveLocation } from '../../domain/locations/resolveLocation';
-import { compareNames } from '../../domain/text/compareNames';
+import { sortPeopleByName } from '../../domain/people/sortPeopleByName';
 import { renameCity } from '../../store/actions/locations';
 import { useStore } from '../../store/storeContext';
 import { spacing } from '../../theme/metrics';
@@ -35,7 +35,7 @@ export function CityScreen({ navigation, route }: ScreenProps<'City'>): ReactEle
   const countryGroup = useLocationGroups().find(({ key }) => key === countryKey);
   const [group, addGroupKey] = useRenameableGroup(countryGroup?.cities ?? [], cityKey);
   const people = useMemo(
-    () => [...(group?.people ?? [])].sort((first, second) => compareNames(first.name, second.name)),
+    () => sortPeopleByName(new Map(group?.people.map((person) => [person.id, person]))),
     [group],
   );
   if (!countryGroup || !group) return <EmptyLocationScreen onBack={navigation.goBack} />;

@@ -51,18 +51,23 @@ test('a zone picked for a village gives the profile its local time', async () =>
   expect(screen.getByText(/6:00\sam/)).toBeOnTheScreen();
 });
 
-describe('a birthday that is tomorrow here and has begun in Sydney', () => {
-  const fields = { city: 'Sydney', country: 'Australia', birthDay: 12, birthMonth: 1 };
-  // Midnight in Sydney, while it is still 11 January in every zone up to UTC+10.
-  const SYDNEY_MIDNIGHT = '2027-01-11T13:00:00Z';
+describe('a birthday that is tomorrow here and has begun across the date line', () => {
+  const fields = {
+    city: 'Kiritimati',
+    timeZone: 'Pacific/Kiritimati',
+    birthDay: 12,
+    birthMonth: 1,
+  };
+  // It is still 11 January from UTC-10 to UTC+13, whichever of those zones runs the test.
+  const KIRITIMATI_MIDNIGHT = '2027-01-11T10:00:00Z';
 
   test('is announced on Today', async () => {
-    await renderAt(SYDNEY_MIDNIGHT, fields);
-    expect(screen.getByText('It’s already Mei’s birthday in Sydney')).toBeOnTheScreen();
+    await renderAt(KIRITIMATI_MIDNIGHT, fields);
+    expect(screen.getByText('It’s already Mei’s birthday in Kiritimati')).toBeOnTheScreen();
   });
 
   test('stays out of "Birthdays today"', async () => {
-    await renderAt(SYDNEY_MIDNIGHT, fields);
+    await renderAt(KIRITIMATI_MIDNIGHT, fields);
     expect(screen.queryByText('Birthdays today')).toBeNull();
   });
 });
