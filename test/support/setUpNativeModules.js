@@ -13,3 +13,10 @@ jest.mock(
 // Undo timeouts and animations advance through `advanceTime` and Testing Library's waits.
 jest.useFakeTimers();
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
+
+// @gorhom/bottom-sheet logs these for every sheet that it mounts under Jest.
+const SHEET_WARNING_PATTERN = /Dependencies should only be used on the web|scrollable node handle/;
+const logWarning = console.warn;
+console.warn = (...parts) => {
+  if (!SHEET_WARNING_PATTERN.test(String(parts[0]))) logWarning(...parts);
+};

@@ -11,14 +11,23 @@ export function findMatchExcerpt(person: Person, terms: readonly string[]): Sear
   const term = terms.find((candidate) => !foldedName.includes(candidate));
   if (term === undefined) return null;
   for (const { label, text } of listSearchFields(person)) {
-    const foldedText = foldText(text);
-    const foldedOffset = foldedText.indexOf(term);
+    const foldedOffset = foldText(text).indexOf(term);
     if (foldedOffset === -1) continue;
-    // Corrects for the letters before the match whose folded form has another length.
-    const offset = 2 * foldedOffset - foldText(text.slice(0, foldedOffset)).length;
-    return { label, text: cutExcerpt(text, offset) };
+    return { label, text: cutExcerpt(text, toUnfoldedOffset(text, foldedOffset)) };
   }
   return null;
+}
+
+/** Folding changes lengths (ß becomes ss), so this bisects for the prefix of that folded length. */
+function toUnfoldedOffset(text: string, foldedOffset: number): number {
+  let low = 0;
+  let high = text.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (foldText(text.slice(0, middle)).length < foldedOffset) low = middle + 1;
+    else high = middle;
+  }
+  return low;
 }
 
 function cutExcerpt(text: string, matchOffset: number): string {

@@ -16,7 +16,10 @@ export function parseSearchTerms(query: string): string[] {
  * Returns the people whose text contains every word of `query`, ignoring case and accents. Name
  * matches come first, and each rank is in name order. A blank `query` matches everyone.
  */
-export function searchPeople(people: ReadonlyMap<string, Person>, query: string): readonly Person[] {
+export function searchPeople(
+  people: ReadonlyMap<string, Person>,
+  query: string,
+): readonly Person[] {
   const terms = parseSearchTerms(query);
   if (terms.length === 0) return sortPeopleByName(people);
   return rankMatches(findMatches(getSearchIndex(people), terms), terms);

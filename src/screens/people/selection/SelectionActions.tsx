@@ -15,6 +15,7 @@ import { ConfirmDialog } from '../../../components/overlays/ConfirmDialog';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { deletePeople, describePeople, setPeopleArchived } from '../../../store/actions/people';
 import { useStore, useStoreState } from '../../../store/storeContext';
+import { MomentEditorSheet } from '../../momentEditor/MomentEditorSheet';
 import { BulkCircleChoices } from './BulkCircleChoices';
 import { BulkIntervalForm } from './BulkIntervalForm';
 import { BulkLocationForm } from './BulkLocationForm';
@@ -97,6 +98,12 @@ export function SelectionActions({ selectedIds, endSelection }: Selection): Reac
         title={subject}
         actions={listMoreActions()}
         onClose={closeOverlay}
+      />
+      <MomentEditorSheet
+        isOpen={openOverlay === 'moment'}
+        personIds={personIds}
+        onClose={closeOverlay}
+        onSaved={endSelection}
       />
       <ConfirmDialog
         isOpen={openOverlay === 'delete'}
