@@ -34,10 +34,7 @@ export function CirclesScreen({ navigation }: ScreenProps<'Circles'>): ReactElem
         contentContainerStyle={styles.content}
         ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={
-          <LargeTitle
-            title="Circles"
-            subtitle="Group your people, and choose how often to be in touch."
-          />
+          <LargeTitle title="Circles" subtitle="Each circle can have its own contact interval." />
         }
         renderItem={({ item: circle, index }) => (
           <CircleRow

@@ -8,7 +8,10 @@ import { SettingsLinkRow } from './SettingsLinkRow';
 
 const CREDITS = [
   { title: 'Cities and time zones', text: 'city-timezones by Kevin Roberts, MIT License.' },
-  { title: 'Country names', text: 'i18n-iso-countries by widdix GmbH, MIT License.' },
+  {
+    title: 'Country names',
+    text: 'i18n-iso-countries by widdix GmbH, MIT License. Unicode CLDR, © Unicode, Inc., Unicode License.',
+  },
   {
     title: 'Typefaces',
     text: 'Fraunces by Undercase Type and Figtree by Erik Kennedy, SIL Open Font License 1.1.',
