@@ -3,7 +3,7 @@ import { buildMoment, buildPerson, NOW } from '../../../test/fixtures/records';
 import { createBackupStore } from '../../../test/support/backupStore';
 import { InsufficientStorageError } from '../../domain/backup/backupErrors';
 import { TaskCancelledError } from '../../domain/tasks/taskRunner';
-import { savePerson } from '../actions/people';
+import { addPerson } from '../actions/people';
 import { updateDeviceState } from '../changes';
 import { saveBackup, shareBackup } from './deliverBackup';
 import { exportBackup } from './exportBackup';
@@ -114,7 +114,7 @@ test('saveBackup marks earlier changes as exported', async () => {
 
 test('a change made after the file was written stays unexported', async () => {
   const backup = await exportBackup(store);
-  savePerson(store, 'noe', { name: 'Noé' });
+  addPerson(store, { name: 'Noé' });
   await saveBackup(store, backup);
   expect(store.state.deviceState.firstUnexportedChangeAt).toBe(NOW);
 });

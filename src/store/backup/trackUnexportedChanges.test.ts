@@ -2,7 +2,7 @@ import { createFakeServices } from '../../../test/fakes/fakeServices';
 import { buildPerson, NOW } from '../../../test/fixtures/records';
 import { createBackupStore } from '../../../test/support/backupStore';
 import { createAppData, EMPTY_APP_DATA } from '../../domain/data/appData';
-import { savePerson } from '../actions/people';
+import { addPerson } from '../actions/people';
 import { applyChange } from '../changes';
 import { createStore } from '../createStore';
 import { trackUnexportedChanges } from './trackUnexportedChanges';
@@ -10,9 +10,9 @@ import { trackUnexportedChanges } from './trackUnexportedChanges';
 test('the time of the first change is kept through later changes', async () => {
   const store = await createBackupStore();
   trackUnexportedChanges(store);
-  savePerson(store, 'mara', { name: 'Mara' });
+  addPerson(store, { name: 'Mara' });
   store.services.clock.now = new Date('2027-03-01T12:00:00Z');
-  savePerson(store, 'noe', { name: 'Noé' });
+  addPerson(store, { name: 'Noé' });
   expect(store.state.deviceState.firstUnexportedChangeAt).toBe(NOW);
 });
 
@@ -27,7 +27,7 @@ test('loading stored data is not a change', () => {
 test('removing every record leaves nothing unexported', async () => {
   const store = await createBackupStore();
   trackUnexportedChanges(store);
-  savePerson(store, 'mara', { name: 'Mara' });
+  addPerson(store, { name: 'Mara' });
   applyChange(store, EMPTY_APP_DATA);
   expect(store.state.deviceState.firstUnexportedChangeAt).toBeNull();
 });
