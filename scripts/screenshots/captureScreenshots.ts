@@ -10,6 +10,12 @@ import { openScenario, type Scenario } from './scenario';
 import { writeContactSheet } from './writeContactSheet';
 
 const IMAGES_PER_SHEET = 5;
+const README_IMAGE_NAMES = [
+  'today-typical-light',
+  'people-typical-light',
+  'person-detail-typical-light',
+  'trip-typical-dark',
+];
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 
 const { values: options } = parseArgs({
@@ -18,6 +24,8 @@ const { values: options } = parseArgs({
     filter: { type: 'string', default: '' },
     scheme: { type: 'string' },
     output: { type: 'string', default: 'screenshots' },
+    /** Also rewrites the README's picture. */
+    readme: { type: 'boolean', default: false },
     axe: { type: 'boolean', default: false },
   },
 });
@@ -40,14 +48,18 @@ async function captureScenario(
     if (options.axe) (await listAxeViolations(page)).forEach(reportProblem);
     await drawSystemBars(page, colorScheme);
     await page.screenshot({ path: imagePath });
+    await page.close();
     pageErrors.forEach(reportProblem);
     return imagePath;
   } catch (error) {
     reportProblem(error);
     return null;
-  } finally {
-    await Promise.all(preview.browser.contexts().map((context) => context.close()));
   }
+}
+
+function writeReadmeImage({ browser }: Preview): Promise<void> {
+  const imagePaths = README_IMAGE_NAMES.map((name) => path.join(options.output, `${name}.png`));
+  return writeContactSheet(browser, imagePaths, 'docs/screens.png', { hasCaptions: false });
 }
 
 async function captureScreenshots(): Promise<void> {
@@ -57,12 +69,12 @@ async function captureScreenshots(): Promise<void> {
   const preview = await startPreview();
 
   for (const colorScheme of COLOR_SCHEMES.filter((name) => name === (options.scheme ?? name))) {
-    const imagePaths: string[] = [];
-    for (const scenario of scenarios) {
-      const imagePath = await captureScenario(preview, scenario, colorScheme);
-      if (imagePath) imagePaths.push(imagePath);
-    }
-    for (let start = 0; start < imagePaths.length; start += IMAGES_PER_SHEET) {
+    for (let start = 0; start < scenarios.length; start += IMAGES_PER_SHEET) {
+      const imagePaths = await Promise.all(
+        scenarios
+          .slice(start, start + IMAGES_PER_SHEET)
+          .map((scenario) => captureScenario(preview, scenario, colorScheme)),
+      );
       const sheetNumber = String(start / IMAGES_PER_SHEET + 1).padStart(2, '0');
       const sheetPath = path.join(
         options.output,
@@ -70,12 +82,13 @@ async function captureScreenshots(): Promise<void> {
       );
       await writeContactSheet(
         preview.browser,
-        imagePaths.slice(start, start + IMAGES_PER_SHEET),
+        imagePaths.filter((imagePath) => imagePath !== null),
         sheetPath,
       );
       console.log(sheetPath);
     }
   }
+  if (options.readme) await writeReadmeImage(preview);
   await preview.stop();
 }
 

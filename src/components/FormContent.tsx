@@ -24,4 +24,4 @@ export function FormContent(props: ComponentProps<typeof KeyboardAwareScrollView
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.lg } });
+const styles = StyleSheet.create({ content: { gap: spacing.lg, paddingTop: spacing.xs } });

@@ -1,41 +1,36 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '../theme/metrics';
-import { FieldFrame } from './FieldFrame';
+import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useFieldBoxStyle } from './useFieldBoxStyle';
 
-export interface PickerFieldProps {
+export interface PickerFieldProps extends FieldFrameProps {
   label: string;
   /** `null` shows `placeholder`. */
   valueText: string | null;
   placeholder: string;
   onPress: () => void;
   icon?: LucideIcon;
-  isLabelHidden?: boolean;
-  error?: string;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A button that looks like a text field, for a value that is chosen in a sheet. */
 export function PickerField({
-  label,
   valueText,
   placeholder,
   onPress,
   icon = ChevronDown,
-  isLabelHidden = false,
-  error,
-  style,
+  ...frameProps
 }: PickerFieldProps): ReactElement {
+  const { label, error } = frameProps;
   const boxStyle = useFieldBoxStyle(false, Boolean(error));
   return (
-    <FieldFrame label={isLabelHidden ? undefined : label} error={error} style={style}>
+    <FieldFrame {...frameProps}>
       <Touchable
         label={valueText === null ? label : `${label}, ${valueText}`}
         accessibilityHint={error}

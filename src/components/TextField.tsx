@@ -1,11 +1,11 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, type Ref, use, useState } from 'react';
-import { type StyleProp, TextInput, type TextInputInstance, type TextInputProps, View, type ViewStyle } from 'react-native';
+import { TextInput, type TextInputInstance, type TextInputProps, View } from 'react-native';
 
 import { countCharacters } from '../domain/text/countCharacters';
 import { createStylesHook, useTheme } from '../theme/theme';
 import { fonts, MAX_FONT_SCALES, typography } from '../theme/typography';
-import { FieldFrame } from './FieldFrame';
+import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { SheetContext } from './overlays/sheetContext';
 import { Text } from './Text';
 import { useFieldBoxStyle } from './useFieldBoxStyle';
@@ -16,24 +16,22 @@ const COUNT_THRESHOLD = 0.85;
 // It takes the same props as `TextInput`, but its published types predate those of React Native.
 const SheetTextInput = BottomSheetTextInput as unknown as typeof TextInput;
 
-export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
+export interface TextFieldProps
+  extends Omit<TextInputProps, 'style' | 'maxLength'>, FieldFrameProps {
   label: string;
   value: string;
-  /** Keeps `label` for screen readers only. */
-  isLabelHidden?: boolean;
-  error?: string;
   /** Shows a count near the limit. It never truncates: validation reports the excess. */
   characterLimit?: number;
   leading?: ReactNode;
   trailing?: ReactNode;
-  style?: StyleProp<ViewStyle>;
   ref?: Ref<TextInputInstance>;
 }
 
 export function TextField({
   label,
-  isLabelHidden = false,
+  isLabelHidden,
   error,
+  isErrorHidden,
   characterLimit = Infinity,
   leading,
   trailing,
@@ -50,7 +48,13 @@ export function TextField({
   const characterCount = countCharacters(inputProps.value.trim());
 
   return (
-    <FieldFrame label={isLabelHidden ? undefined : label} error={error} style={style}>
+    <FieldFrame
+      label={label}
+      isLabelHidden={isLabelHidden}
+      error={error}
+      isErrorHidden={isErrorHidden}
+      style={style}
+    >
       <View style={boxStyle}>
         {leading}
         <Input

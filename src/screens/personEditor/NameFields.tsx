@@ -11,7 +11,7 @@ export function NameFields({ form, errors, onChange, autoFocus }: SectionProps):
     <>
       <TextField
         label="Name"
-        placeholder="The only thing you need to start"
+        placeholder="Their name"
         value={form.name}
         onChangeText={(name) => onChange({ name })}
         error={errors.name}
@@ -26,6 +26,7 @@ export function NameFields({ form, errors, onChange, autoFocus }: SectionProps):
       <TextField
         ref={nicknameInput}
         label="Nickname"
+        placeholder="Optional"
         value={form.nickname}
         onChangeText={(nickname) => onChange({ nickname })}
         error={errors.nickname}

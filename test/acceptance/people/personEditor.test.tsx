@@ -103,6 +103,16 @@ test('editing keeps the fields that the editor does not show', async () => {
   expect(await readStoredPeople(services)).toMatchObject([{ name: 'Marah', giftIdeas }]);
 });
 
+test('a circle created in the editor is selected for the person', async () => {
+  await openNewPerson();
+  await tap('New circle');
+  await fillField('Name', 'Choir');
+
+  await tap('Save');
+
+  expect(screen.getByRole('checkbox', { name: 'Choir' })).toBeChecked();
+});
+
 test('interests of other people are suggested', async () => {
   await openNewPerson({ people: [buildPerson({ interests: ['Climbing', 'Fado'] })] });
   await tap('Add interests');

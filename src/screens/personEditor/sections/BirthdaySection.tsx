@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FieldError } from '../../../components/FieldError';
 import { useLocale } from '../../../components/localeContext';
 import { TextField } from '../../../components/TextField';
 import { spacing } from '../../../theme/metrics';
@@ -21,6 +22,7 @@ export function BirthdaySection({ form, errors, onChange }: SectionProps): React
       inputMode="numeric"
       enterKeyHint="done"
       error={errors.birthDay}
+      isErrorHidden
       style={!isStacked && styles.day}
     />
   );
@@ -35,18 +37,24 @@ export function BirthdaySection({ form, errors, onChange }: SectionProps): React
   );
 
   return (
-    <View style={[styles.fields, !isStacked && styles.sideBySide]}>
-      {isMonthBeforeDay() ? [monthField, dayField] : [dayField, monthField]}
-      <TextField
-        label="Year"
-        placeholder="Optional"
-        value={form.birthYear}
-        onChangeText={(birthYear) => onChange({ birthYear })}
-        inputMode="numeric"
-        enterKeyHint="done"
-        error={errors.birthYear}
-        style={!isStacked && styles.year}
-      />
+    <View style={styles.fields}>
+      <View style={[styles.fields, !isStacked && styles.sideBySide]}>
+        {isMonthBeforeDay() ? [monthField, dayField] : [dayField, monthField]}
+        <TextField
+          label="Year"
+          placeholder="Optional"
+          value={form.birthYear}
+          onChangeText={(birthYear) => onChange({ birthYear })}
+          inputMode="numeric"
+          enterKeyHint="done"
+          error={errors.birthYear}
+          isErrorHidden
+          style={!isStacked && styles.year}
+        />
+      </View>
+      <FieldError message={errors.birthDay} />
+      <FieldError message={errors.birthMonth} />
+      <FieldError message={errors.birthYear} />
     </View>
   );
 }

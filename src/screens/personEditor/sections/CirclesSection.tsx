@@ -1,14 +1,26 @@
-import type { ReactElement } from 'react';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useState } from 'react';
 
 import { Chip } from '../../../components/Chip';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { FieldFrame } from '../../../components/FieldFrame';
+import { Sheet } from '../../../components/overlays/Sheet';
 import { toggleItem } from '../../../domain/data/toggleItem';
-import { useStoreState } from '../../../store/storeContext';
+import { useStore, useStoreState } from '../../../store/storeContext';
+import { CircleForm } from '../../circles/CircleForm';
 import type { SectionProps } from './sectionProps';
 
 export function CirclesSection({ form, errors, onChange }: SectionProps): ReactElement {
-  const circles = useStoreState((state) => state.data.circles);
+  const { state } = useStore();
+  const circles = useStoreState(({ data }) => data.circles);
+  const [isCreating, setIsCreating] = useState(false);
+
+  function selectNewestCircle(): void {
+    setIsCreating(false);
+    const circle = state.data.circles.at(-1);
+    if (circle) onChange({ circleIds: [...form.circleIds, circle.id] });
+  }
+
   return (
     <FieldFrame error={errors.circleIds}>
       <ChipGroup>
@@ -22,7 +34,11 @@ export function CirclesSection({ form, errors, onChange }: SectionProps): ReactE
             onPress={() => onChange({ circleIds: toggleItem(form.circleIds, id) })}
           />
         ))}
+        <Chip title="New circle" icon={Plus} onPress={() => setIsCreating(true)} />
       </ChipGroup>
+      <Sheet isOpen={isCreating} title="New circle" onClose={() => setIsCreating(false)}>
+        <CircleForm circle={null} onDone={selectNewestCircle} />
+      </Sheet>
     </FieldFrame>
   );
 }

@@ -15,12 +15,14 @@ export function LocationSection({ form, errors, onChange }: SectionProps): React
         cityError={errors.city}
         countryError={errors.country}
       />
-      <TimeZoneField
-        city={city}
-        country={country}
-        timeZone={timeZone}
-        onChange={(value) => onChange({ timeZone: value })}
-      />
+      {Boolean(city || country || timeZone) && (
+        <TimeZoneField
+          city={city}
+          country={country}
+          timeZone={timeZone}
+          onChange={(value) => onChange({ timeZone: value })}
+        />
+      )}
     </>
   );
 }

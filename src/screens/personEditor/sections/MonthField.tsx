@@ -35,6 +35,7 @@ export function MonthField({ month, onChange, error, style }: MonthFieldProps): 
         placeholder="Choose"
         onPress={() => setIsOpen(true)}
         error={error}
+        isErrorHidden
         style={style}
       />
       <Sheet isOpen={isOpen} title="Birthday month" onClose={() => setIsOpen(false)}>
