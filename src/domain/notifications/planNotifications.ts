@@ -8,6 +8,8 @@ const MAX_DIGEST_COUNT = 60;
 const PLANNED_DAY_COUNT = 365;
 /** These first days keep every digest, so that distant birthdays never displace this month's. */
 const UNABRIDGED_DAY_COUNT = 31;
+/** With many people these days exceed the limit, and the rest of the year needs no work. */
+const FIRST_PASS_DAY_COUNT = 90;
 const REOPEN_REQUEST = 'Open Keeper to keep your reminders coming.';
 
 export interface NotificationPlan {
@@ -29,8 +31,16 @@ export function planNotifications(
   startDate: CalendarDate = today,
 ): NotificationPlan {
   const endDate = addDays(today, PLANNED_DAY_COUNT);
-  const days = groupRemindersByDate(data, today, startDate, endDate);
-  const keptDays = selectPriorityDays(days, addDays(today, UNABRIDGED_DAY_COUNT));
+  const unabridgedEndDate = addDays(today, UNABRIDGED_DAY_COUNT);
+  const hasPriority = (day: DailyReminders): boolean =>
+    day.date <= unabridgedEndDate || day.birthdays.length > 0;
+
+  let days = groupRemindersByDate(data, today, startDate, addDays(today, FIRST_PASS_DAY_COUNT));
+  if (days.filter(hasPriority).length <= MAX_DIGEST_COUNT) {
+    days = groupRemindersByDate(data, today, startDate, endDate);
+  }
+  const rankedDays = [...days.filter(hasPriority), ...days.filter((day) => !hasPriority(day))];
+  const keptDays = new Set(rankedDays.slice(0, MAX_DIGEST_COUNT));
   const digests = days
     .filter((day) => keptDays.has(day))
     .map((day) => writeDigest(day, data.settings));
@@ -49,14 +59,4 @@ export function planNotifications(
     scheduledThrough: lastDigest.date,
     completeThrough: dayBeforeDrop < lastDigest.date ? dayBeforeDrop : lastDigest.date,
   };
-}
-
-function selectPriorityDays(
-  days: readonly DailyReminders[],
-  unabridgedEndDate: CalendarDate,
-): Set<DailyReminders> {
-  const hasPriority = (day: DailyReminders): boolean =>
-    day.date <= unabridgedEndDate || day.birthdays.length > 0;
-  const rankedDays = [...days.filter(hasPriority), ...days.filter((day) => !hasPriority(day))];
-  return new Set(rankedDays.slice(0, MAX_DIGEST_COUNT));
 }

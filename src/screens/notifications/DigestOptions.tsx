@@ -6,7 +6,6 @@ import { useLocale } from '../../components/localeContext';
 import { Sheet } from '../../components/overlays/Sheet';
 import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import { formatCount } from '../../domain/formatting/formatCount';
 import { parseDigestTime } from '../../domain/notifications/digestTime';
@@ -21,13 +20,13 @@ const ADVANCE_NOTICE_CHOICES = ADVANCE_NOTICE_OPTIONS.map((value) => ({
   title: value === 0 ? 'None' : formatCount(value, 'day'),
 }));
 
-/** The on/off switch, and while it is on, the time, privacy and advance notice. */
 export function DigestOptions(): ReactElement {
   const store = useStore();
   const { formatTime } = useLocale();
   const settings = useStoreState((state) => state.data.settings);
   const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
   const { hour, minute } = parseDigestTime(settings.digestTime);
+  const timeText = formatTime(hour, minute);
 
   function saveTime(digestTime: string): void {
     updateSettings(store, { digestTime });
@@ -37,35 +36,26 @@ export function DigestOptions(): ReactElement {
   return (
     <>
       <ListGroup>
-        <SwitchRow
-          title="Daily reminder"
-          isOn={settings.isDigestEnabled}
-          onChange={(isDigestEnabled) => updateSettings(store, { isDigestEnabled })}
+        <ListRow
+          title="Time"
+          label={`Time, ${timeText}`}
+          trailing={<Text color="textSecondary">{timeText}</Text>}
+          hasChevron
+          onPress={() => setIsTimeSheetOpen(true)}
         />
-        {settings.isDigestEnabled && (
-          <ListRow
-            title="Time"
-            label={`Time, ${formatTime(hour, minute)}`}
-            trailing={<Text color="textSecondary">{formatTime(hour, minute)}</Text>}
-            hasChevron
-            onPress={() => setIsTimeSheetOpen(true)}
-          />
-        )}
-        {settings.isDigestEnabled && <HideNamesRow />}
+        <HideNamesRow />
       </ListGroup>
-      {settings.isDigestEnabled && (
-        <Section title="Advance notice">
-          <SegmentedControl
-            label="Advance notice"
-            options={ADVANCE_NOTICE_CHOICES}
-            value={settings.advanceNoticeDays}
-            onChange={(advanceNoticeDays) => updateSettings(store, { advanceNoticeDays })}
-          />
-          <Text variant="secondary">
-            An extra mention before birthdays and important dates, in time for a card or a gift.
-          </Text>
-        </Section>
-      )}
+      <Section title="Advance notice">
+        <SegmentedControl
+          label="Advance notice"
+          options={ADVANCE_NOTICE_CHOICES}
+          value={settings.advanceNoticeDays}
+          onChange={(advanceNoticeDays) => updateSettings(store, { advanceNoticeDays })}
+        />
+        <Text variant="secondary">
+          An extra mention before birthdays and important dates, in time for a card or a gift.
+        </Text>
+      </Section>
       <Sheet
         isOpen={isTimeSheetOpen}
         title="Remind me at"

@@ -5,13 +5,12 @@ import { ListGroup } from '../../components/ListGroup';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { Sheet } from '../../components/overlays/Sheet';
 import { Text } from '../../components/Text';
-import { updateSettings } from '../../store/actions/settings';
 import {
+  declineNotifications,
   markNotificationsOffered,
   openNotificationSystemSettings,
   requestNotificationPermission,
 } from '../../store/notifications/notificationActions';
-import { getNotificationState } from '../../store/notifications/notificationState';
 import { useStore } from '../../store/storeContext';
 import { showToast } from '../../store/toasts';
 import { HideNamesRow } from './HideNamesRow';
@@ -38,9 +37,7 @@ export function NotificationOffer(): ReactElement {
 
   function declineOffer(): void {
     setStep('hidden');
-    // Android before version 13 grants the permission on installation, so declining turns it off.
-    const isGranted = getNotificationState(store).status.permission === 'granted';
-    if (isGranted) updateSettings(store, { isDigestEnabled: false });
+    void declineNotifications(store);
   }
 
   return (

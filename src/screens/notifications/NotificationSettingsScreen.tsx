@@ -4,9 +4,12 @@ import { useSnapshot } from 'valtio';
 
 import { Button } from '../../components/Button';
 import { LargeTitle } from '../../components/LargeTitle';
+import { ListGroup } from '../../components/ListGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { SwitchRow } from '../../components/SwitchRow';
 import { TopBar } from '../../components/TopBar';
+import { updateSettings } from '../../store/actions/settings';
 import { sendTestNotification } from '../../store/notifications/notificationActions';
 import { getNotificationState } from '../../store/notifications/notificationState';
 import { syncNotifications } from '../../store/notifications/syncNotifications';
@@ -30,13 +33,22 @@ export function NotificationSettingsScreen({
     <Screen>
       <TopBar onBack={navigation.goBack} />
       <ScrollContent>
-        <LargeTitle
-          title="Notifications"
-          subtitle="One a day at most, and only when there’s something to say."
-        />
+        <LargeTitle title="Reminders" />
+        <ListGroup>
+          <SwitchRow
+            title="Daily reminder"
+            subtitle={
+              isEnabled
+                ? 'Only on days with something to say'
+                : 'Off. Everything still shows on Today.'
+            }
+            isOn={isEnabled}
+            onChange={(isDigestEnabled) => updateSettings(store, { isDigestEnabled })}
+          />
+        </ListGroup>
         {isEnabled && <ScheduleStatus status={status} />}
-        <DigestOptions />
-        {isEnabled && <NotificationPreview />}
+        {isEnabled && <DigestOptions />}
+        <NotificationPreview />
         {isEnabled && status.permission === 'granted' && (
           <Button
             title="Send a test notification"

@@ -18,6 +18,8 @@ import type {
 import { syncNotifications } from '../../store/notifications/syncNotifications';
 import { useStore, useStoreState } from '../../store/storeContext';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** Says how far reminders are scheduled, or what prevents them and how to fix it. */
 export function ScheduleStatus({ status }: { status: NotificationStatus }): ReactElement | null {
   const store = useStore();
@@ -70,7 +72,8 @@ export function ScheduleStatus({ status }: { status: NotificationStatus }): Reac
 function ScheduleNotice(schedule: ScheduleSummary): ReactElement {
   const { formatDate } = useLocale();
   const { digestCount, scheduledThrough, completeThrough } = schedule;
-  let message = 'Each time you open Keeper, it plans further ahead.';
+  const endDateText = formatDate(scheduledThrough, 'dayMonthYear').replaceAll(' ', NO_BREAK_SPACE);
+  let message = 'Opening Keeper extends this.';
   if (digestCount === 0) message = 'There’s nothing to send yet. Add a birthday to get started.';
   if (completeThrough < scheduledThrough) {
     message = `After ${formatDate(completeThrough, 'dayMonth')}, birthdays come first. ${message}`;
@@ -79,7 +82,7 @@ function ScheduleNotice(schedule: ScheduleSummary): ReactElement {
     <Notice
       icon={CalendarCheck}
       tint="green"
-      title={`Reminders are scheduled through ${formatDate(scheduledThrough, 'dayMonthYear')}`}
+      title={`Reminders are scheduled through ${endDateText}`}
       message={message}
     />
   );

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
@@ -33,10 +34,15 @@ const PIECES = (
   };
 });
 
-/** Bursts once on mounting and then stays as decoration. */
-export function Confetti(): ReactElement {
+/** Bursts once, when its screen is first seen, and then stays as decoration. */
+export function Confetti(): ReactElement | null {
   const { tints } = useTheme();
   const isMotionReduced = useReducedMotion();
+  const isFocused = useIsFocused();
+  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
+  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
+  if (!hasBeenFocused) return null;
+
   return (
     <View aria-hidden testID="confetti" style={styles.container}>
       {PIECES.map(({ tint, style, keyframes }, index) => (

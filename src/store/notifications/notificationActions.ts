@@ -1,3 +1,4 @@
+import { updateSettings } from '../actions/settings';
 import { updateDeviceState } from '../changes';
 import type { Store } from '../store';
 import { showToast } from '../toasts';
@@ -15,6 +16,12 @@ export async function requestNotificationPermission(store: Store): Promise<boole
   markNotificationsOffered(store);
   await syncNotifications(store);
   return permission === 'granted';
+}
+
+/** Android before version 13 grants permission on installation, so there the digest is turned off. */
+export async function declineNotifications(store: Store): Promise<void> {
+  const permission = await store.services.notificationScheduler.getPermission().catch(() => null);
+  if (permission === 'granted') updateSettings(store, { isDigestEnabled: false });
 }
 
 export async function sendTestNotification(store: Store): Promise<void> {
