@@ -8,6 +8,8 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 export const TOP_BAR_HEIGHT = 52;
+/** Equal sides keep the title centered, unless the actions need more room. */
+const MIN_SIDE_WIDTH = 72;
 
 const BACK_BUTTONS = {
   back: { icon: ChevronLeft, label: 'Back' },
@@ -34,7 +36,9 @@ export function TopBar({
   return (
     <View style={styles.bar}>
       <View style={styles.side}>
-        <IconButton {...BACK_BUTTONS[backButton]} onPress={onBack} />
+        <View style={styles.back}>
+          <IconButton {...BACK_BUTTONS[backButton]} onPress={onBack} />
+        </View>
       </View>
       <View style={styles.title}>
         {typeof title === 'string' ? (
@@ -45,20 +49,24 @@ export function TopBar({
           title
         )}
       </View>
-      <View style={[styles.side, styles.actions]}>{children}</View>
+      <View style={[styles.side, styles.endSide]}>
+        <View style={styles.actions}>{children}</View>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    minHeight: TOP_BAR_HEIGHT,
+  bar: { minHeight: TOP_BAR_HEIGHT, flexDirection: 'row', alignItems: 'center' },
+  side: { flexGrow: 1, flexDirection: 'row' },
+  endSide: { justifyContent: 'flex-end' },
+  title: { flexShrink: 1 },
+  back: { minWidth: MIN_SIDE_WIDTH, paddingLeft: spacing.xs },
+  actions: {
+    minWidth: MIN_SIDE_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: spacing.xs,
+    justifyContent: 'flex-end',
     paddingRight: spacing.md,
   },
-  side: { minWidth: 64, flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
-  title: { flexShrink: 1 },
-  actions: { justifyContent: 'flex-end' },
 });

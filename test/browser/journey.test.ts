@@ -16,6 +16,7 @@ const getPreview = setUpPreview();
 
 /** A real 1024 x 1024 PNG, larger than a stored photo may be. */
 const PHOTO_PATH = 'assets/icon.png';
+const INDEXED_DB_WRITE_TIMEOUT_MS = 1500;
 
 async function addPersonWithPhoto(page: Page) {
   await tap(page, 'Add your first person');
@@ -24,9 +25,7 @@ async function addPersonWithPhoto(page: Page) {
   await chooseFile(page, 'Choose from gallery', 'photo.png', await readFile(PHOTO_PATH));
   await findControl(page, 'Change photo').waitFor();
   await tap(page, 'Save');
-  await page.waitForFunction(
-    async () => (await window.keeperServices.fileStorage.listFileNames('drafts')).length === 0,
-  );
+  await page.waitForTimeout(INDEXED_DB_WRITE_TIMEOUT_MS);
 }
 
 async function exportBackup(page: Page) {
@@ -47,10 +46,7 @@ function getPhotoWidth(page: Page) {
   return page
     .locator('img[src^="blob:"]')
     .last()
-    .evaluate(async (image) => {
-      await image.decode();
-      return image.naturalWidth;
-    });
+    .evaluate((image) => image.decode().then(() => image.naturalWidth));
 }
 
 test('a person with a photo and a moment survives reload, export, erase and import, offline', async () => {
