@@ -30,6 +30,13 @@ async function addPerson(page: Page, name: string): Promise<void> {
   await tap(page, 'Save', 'Back');
 }
 
+async function addBirthdayWithoutNumber(page: Page): Promise<void> {
+  await tap(page, 'Add your first person');
+  await fillField(page, 'Name', 'Maximiliana Wilhelmina Alexandra von Hohenzollern-Sigmaringen');
+  await fillField(page, 'Day', '11');
+  await tap(page, 'Month', 'January', 'Save', 'Not now', 'Back');
+}
+
 export const SCENARIOS: Scenario[] = [
   { name: 'today-first-run', dataset: 'none' },
   { name: 'today-first-run-small', dataset: 'none', width: 320, height: 660 },
@@ -39,6 +46,7 @@ export const SCENARIOS: Scenario[] = [
   { name: 'today-snooze-sheet', run: (page) => tap(page, 'Snooze', 'Snooze Jonas Weber') },
   { name: 'today-caught-up', run: finishOverdueList },
   { name: 'today-nothing-due', dataset: 'none', run: (page) => addPerson(page, 'Mara Lindqvist') },
+  { name: 'today-birthday-no-number', dataset: 'none', run: addBirthdayWithoutNumber },
   { name: 'today-very-many', dataset: 'large' },
   { name: 'today-missed', dataset: 'large', run: (page) => scrollBy(page, 640) },
   { name: 'today-narrow', width: 320, run: scrollToEnd },

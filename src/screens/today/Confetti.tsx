@@ -12,9 +12,9 @@ const ORIGIN = { right: 120, top: 110 };
 /** Resting positions along the top and right edges, which the card's text leaves free. */
 const PIECES = (
   [
-    { right: 130, top: 5, rotation: 40, tint: 'blue' },
-    { right: 98, top: 6, rotation: -25, tint: 'orange' },
-    { right: 64, top: 10, rotation: 20, tint: 'purple' },
+    { right: 128, top: 8, rotation: 40, tint: 'blue' },
+    { right: 96, top: 9, rotation: -25, tint: 'orange' },
+    { right: 62, top: 13, rotation: 20, tint: 'purple' },
     { right: 36, top: 30, rotation: -35, tint: 'green' },
     { right: 16, top: 14, rotation: 50, tint: 'yellow' },
     { right: 12, top: 42, rotation: -15, tint: 'blue' },

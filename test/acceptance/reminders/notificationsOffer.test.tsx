@@ -56,7 +56,7 @@ test('accepting schedules the birthday', async () => {
 
 test('Hide names in the offer keeps names out of the schedule', async () => {
   const services = await saveFirstBirthday();
-  await fireEvent(await screen.findByRole('switch', { name: 'Hide names' }), 'valueChange', true);
+  await fireEvent(await screen.findByLabelText('Hide names'), 'valueChange', true);
   await tap('Turn on reminders');
   expect(listScheduledTitles(services)).toEqual([
     '1 date coming up in 3 days',

@@ -26,7 +26,7 @@ function createDeniedServices() {
 }
 
 async function setSwitch(name: string, isOn: boolean) {
-  await fireEvent(screen.getByRole('switch', { name }), 'valueChange', isOn);
+  await fireEvent(screen.getByLabelText(name), 'valueChange', isOn);
   await advanceTime(SYNC_DELAY_MS);
 }
 
