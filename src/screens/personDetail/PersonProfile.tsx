@@ -104,5 +104,6 @@ export function PersonProfile({ person }: { person: Person }): ReactElement {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
+  // Keeps the top bar's `zIndex` from raising it above sheets and dialogs.
+  screen: { flex: 1, isolation: 'isolate', backgroundColor: colors.background },
 }));

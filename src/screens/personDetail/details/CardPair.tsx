@@ -11,8 +11,10 @@ export function CardPair({ children }: { children: ReactNode }): ReactElement | 
   if (cards.length === 0) return null;
   return (
     <View style={[styles.pair, !isStacked && styles.row]}>
-      {Children.map(cards, (card) => (
-        <View style={!isStacked && styles.column}>{card}</View>
+      {Children.map(cards, (card, index) => (
+        <View style={!isStacked && (index === 0 ? styles.firstColumn : styles.secondColumn)}>
+          {card}
+        </View>
       ))}
     </View>
   );
@@ -21,5 +23,7 @@ export function CardPair({ children }: { children: ReactNode }): ReactElement | 
 const styles = StyleSheet.create({
   pair: { gap: spacing.md },
   row: { flexDirection: 'row' },
-  column: { flex: 1 },
+  firstColumn: { flex: 6 },
+  // Wider, so that "overdue 24 days" fits on one line.
+  secondColumn: { flex: 7 },
 });

@@ -66,6 +66,6 @@ function describeLastContact(date: CalendarDate | null, today: CalendarDate): st
 }
 
 function describeSource({ source }: ContactInterval, person: Person): string {
-  if (source === 'default') return 'From your default';
+  if (source === 'default') return 'Default interval';
   return source === 'person' ? `Set for ${getShortName(person)}` : `From ${source.name}`;
 }

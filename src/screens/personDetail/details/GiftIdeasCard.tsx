@@ -37,5 +37,10 @@ export function GiftIdeasCard({ giftIdeas, onAdd, onEdit }: GiftIdeasCardProps):
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: spacing.xs },
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
 });

@@ -20,12 +20,11 @@ export function LocationSummary({ person, onPress }: LocationSummaryProps): Reac
   const localTime = usePersonLocalTime(person);
   const distanceLabel = useDistanceLabel(person);
   const locationName = [person.city, person.country].filter(Boolean).join(', ');
-  const distanceText = distanceLabel && !person.isDeceased && `${distanceLabel} away`;
+  const distanceText = distanceLabel && `${distanceLabel} away`;
   const locationText = [locationName, distanceText].filter(Boolean).join(' · ');
-  const timeText =
-    localTime && !person.isDeceased
-      ? `${localTime.timeText} there${localTime.isNight ? ' · probably asleep' : ''}`
-      : '';
+  const timeText = localTime
+    ? `${localTime.timeText} there${localTime.isNight ? ' · probably asleep' : ''}`
+    : '';
   if (!locationText && !timeText) return null;
 
   return (

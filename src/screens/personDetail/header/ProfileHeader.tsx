@@ -21,6 +21,7 @@ import { LocationSummary } from './LocationSummary';
 import { ProfileTags } from './ProfileTags';
 
 const AVATAR_SIZE = 100;
+const LONG_NAME_LENGTH = 40;
 
 interface ProfileHeaderProps {
   person: Person;
@@ -61,7 +62,12 @@ export function ProfileHeader({
             </Touchable>
           )}
         </Animated.View>
-        <Text variant="title" role="heading" isCentered style={styles.name}>
+        <Text
+          variant={person.name.length > LONG_NAME_LENGTH ? 'heading' : 'title'}
+          role="heading"
+          isCentered
+          style={styles.name}
+        >
           {person.name}
         </Text>
         {person.nickname !== null && (

@@ -15,7 +15,7 @@ import { TimelineEntryLayout } from './TimelineEntryLayout';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
-/** A closed row never reaches this drag distance, which leaves rightward swipes to iOS's back gesture. */
+/** Longer than any drag, so that a closed row leaves rightward swipes to iOS's back gesture. */
 const UNREACHABLE_DRAG_OFFSET = 10_000;
 
 interface MomentRowProps {
@@ -37,6 +37,7 @@ export const MomentRow = memo(function MomentRow({
   const styles = useStyles();
   const store = useStore();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const hasDraggedRef = useRef(false);
   const [openMomentId, setOpenMomentId] = useState<string | null>(null);
   const isOpen = openMomentId === moment.id;
   const { icon, tint } = MOMENT_KIND_STYLES[moment.kind];
@@ -46,12 +47,20 @@ export const MomentRow = memo(function MomentRow({
     if (openMomentId !== null && !isOpen) swipeableRef.current?.close();
   }, [openMomentId, isOpen]);
 
+  // Releasing a swipe over the row must not count as a tap.
+  function handlePress(): void {
+    if (hasDraggedRef.current) hasDraggedRef.current = false;
+    else onEdit(moment);
+  }
+
   return (
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
       dragOffsetFromLeft={isOpen ? undefined : UNREACHABLE_DRAG_OFFSET}
+      onSwipeableOpenStartDrag={() => (hasDraggedRef.current = true)}
       onSwipeableWillOpen={() => setOpenMomentId(moment.id)}
+      onSwipeableClose={() => (hasDraggedRef.current = false)}
       onSwipeableWillClose={() => setOpenMomentId(null)}
       childrenContainerStyle={styles.foreground}
       renderRightActions={() => (
@@ -80,7 +89,7 @@ export const MomentRow = memo(function MomentRow({
           if (nativeEvent.actionName === 'delete') deleteMoment(store, moment);
         }}
         feedback="highlight"
-        onPress={() => onEdit(moment)}
+        onPress={handlePress}
       >
         <TimelineEntryLayout
           icon={icon}
