@@ -72,7 +72,8 @@ export function ScheduleStatus({ status }: { status: NotificationStatus }): Reac
 function ScheduleNotice(schedule: ScheduleSummary): ReactElement {
   const { formatDate } = useLocale();
   const { digestCount, scheduledThrough, completeThrough } = schedule;
-  const endDateText = formatDate(scheduledThrough, 'dayMonthYear').replaceAll(' ', NO_BREAK_SPACE);
+  // Keeps the day with the month. The year can still wrap, which large text needs.
+  const endDateText = formatDate(scheduledThrough, 'dayMonthYear').replace(' ', NO_BREAK_SPACE);
   let message = 'Opening Keeper extends this.';
   if (digestCount === 0) message = 'There’s nothing to send yet. Add a birthday to get started.';
   if (completeThrough < scheduledThrough) {
