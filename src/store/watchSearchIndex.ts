@@ -1,13 +1,24 @@
 import { subscribe } from 'valtio';
 
+import type { AppData } from '../domain/data/appData';
+import { prepareLocations } from '../domain/locations/prepareLocations';
 import { prepareSearchIndex } from '../domain/search/searchIndex';
-import { TaskCancelledError } from '../domain/tasks/taskRunner';
+import { ignoreCancellation } from '../domain/tasks/taskRunner';
 import type { Store } from './store';
 
 /** Long enough for the first screen, or the screen after a save, to render first. */
 const INDEX_DELAY_MS = 300;
 
-/** Rebuilds the search index in the background whenever people change. Returns a stop function. */
+/** Builds the name order, the search index and the location groups in time slices. */
+export async function preparePeopleIndexes(
+  people: AppData['people'],
+  signal?: AbortSignal,
+): Promise<void> {
+  await prepareSearchIndex(people, signal);
+  await prepareLocations(people, signal);
+}
+
+/** Rebuilds the indexes in the background whenever people change. Returns a stop function. */
 export function watchSearchIndex({ state }: Store): () => void {
   let indexedPeople = state.data.people;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -24,9 +35,7 @@ export function watchSearchIndex({ state }: Store): () => void {
     cancelIndexing();
     controller = new AbortController();
     timer = setTimeout(() => {
-      prepareSearchIndex(indexedPeople, controller.signal).catch((error: unknown) => {
-        if (!(error instanceof TaskCancelledError)) throw error;
-      });
+      preparePeopleIndexes(indexedPeople, controller.signal).catch(ignoreCancellation);
     }, INDEX_DELAY_MS);
   });
 

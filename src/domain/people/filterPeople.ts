@@ -1,5 +1,5 @@
 import { createLocationPredicate, type LocationFilter } from '../locations/locationFilter';
-import { searchPeople } from '../search/searchPeople';
+import { searchPeople, type SearchScope } from '../search/searchPeople';
 import type { Person } from './person';
 import { sortNameEntries } from './sortPeopleByName';
 
@@ -30,6 +30,7 @@ export interface FilteredPeople {
 export function filterPeople(
   people: ReadonlyMap<string, Person>,
   filter: PeopleFilter,
+  searchScope?: SearchScope,
 ): FilteredPeople {
   const { query, circleIds, location, isArchivedOnly } = filter;
   const isInLocation = createLocationPredicate(location);
@@ -42,7 +43,7 @@ export function filterPeople(
 
   const letterIndexes = new Map<string, number>();
   if (query.trim() !== '') {
-    const results = searchPeople(people, query);
+    const results = searchPeople(people, query, searchScope);
     const items = hasChipFilter ? results.filter(matchesChips) : results;
     return { items, letterIndexes, personCount: items.length };
   }

@@ -1,9 +1,12 @@
 import type { Person } from '../people/person';
 import { sortPeopleByName } from '../people/sortPeopleByName';
 import { foldText } from '../text/foldText';
-import { getSearchIndex, type SearchEntry } from './searchIndex';
+import { getNameIndex, getSearchIndex, type SearchEntry } from './searchIndex';
 
 type SearchIndex = readonly SearchEntry[];
+
+/** `names` covers names and nicknames only, and does not wait for the search index. */
+export type SearchScope = 'allFields' | 'names';
 
 /** The latest search of each index. Typing on can only narrow its matches. */
 const latestSearches = new WeakMap<SearchIndex, { query: string; matches: SearchIndex }>();
@@ -19,10 +22,12 @@ export function parseSearchTerms(query: string): string[] {
 export function searchPeople(
   people: ReadonlyMap<string, Person>,
   query: string,
+  scope: SearchScope = 'allFields',
 ): readonly Person[] {
   const terms = parseSearchTerms(query);
   if (terms.length === 0) return sortPeopleByName(people);
-  return rankMatches(findMatches(getSearchIndex(people), terms), terms);
+  const index = scope === 'names' ? getNameIndex(people) : getSearchIndex(people);
+  return rankMatches(findMatches(index, terms), terms);
 }
 
 function findMatches(index: SearchIndex, terms: readonly string[]): SearchIndex {

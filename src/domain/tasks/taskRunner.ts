@@ -12,6 +12,11 @@ export class TaskCancelledError extends Error {
   }
 }
 
+/** A rejection handler for a task whose cancellation is expected. It rethrows any other error. */
+export function ignoreCancellation(error: unknown): void {
+  if (!(error instanceof TaskCancelledError)) throw error;
+}
+
 /** Half of a 16 ms frame, which leaves the other half for rendering. */
 const TIME_SLICE_MS = 8;
 

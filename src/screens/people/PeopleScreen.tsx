@@ -16,6 +16,7 @@ import { PeopleList } from './PeopleList';
 import { SelectionActions } from './selection/SelectionActions';
 import { useSelection } from './selection/useSelection';
 import { usePeopleFilter } from './usePeopleFilter';
+import { useSearchScope } from './useSearchScope';
 
 export function PeopleScreen(): ReactElement {
   const navigation = useNavigation();
@@ -23,7 +24,11 @@ export function PeopleScreen(): ReactElement {
   const [filter, updateFilter] = usePeopleFilter();
   // The field and the chips respond first, and the list follows.
   const listFilter = useDeferredValue(filter);
-  const result = useMemo(() => filterPeople(people, listFilter), [people, listFilter]);
+  const searchScope = useSearchScope(people, listFilter.query);
+  const result = useMemo(
+    () => filterPeople(people, listFilter, searchScope),
+    [people, listFilter, searchScope],
+  );
   const selection = useSelection();
   const isSelecting = selection.selectedIds !== null;
   const { query, ...chipFilter } = filter;
@@ -55,7 +60,8 @@ export function PeopleScreen(): ReactElement {
         )}
       </View>
       {people.size > 0 && <FilterChips {...chipFilter} onChange={updateFilter} />}
-      {result.personCount > 0 ? (
+      {/* A search of names alone does not show that nobody matches. */}
+      {result.personCount > 0 || searchScope === 'names' ? (
         <PeopleList
           result={result}
           filter={listFilter}
