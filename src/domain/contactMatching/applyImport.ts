@@ -3,7 +3,8 @@ import { type AppData, getMoments } from '../data/appData';
 import { putCircles, putMoments, putPeople } from '../data/mutations';
 import type { Timestamp } from '../dates/calendarDate';
 import type { Moment } from '../moments/moment';
-import { createPerson, type Person } from '../people/person';
+import { createPerson, type Person, type PersonFields } from '../people/person';
+import { PERSON_LIMITS } from '../people/personLimits';
 import type { TaskRunner } from '../tasks/taskRunner';
 import { addToCircles, applyEntry, hasVisibleChange } from './applyEntry';
 import { CircleRegistry } from './circleRegistry';
@@ -48,10 +49,9 @@ export async function applyImport(
   const counts = { addedCount: 0, updatedCount: 0, unchangedCount: 0, repeatedCardCount: 0 };
 
   for (const [index, { id: entryId, cards, match }] of entries.entries()) {
-    const [{ name, isArchived }] = cards;
     const existing =
       match && (changedPeople.get(match.person.id) ?? data.people.get(match.person.id));
-    const before = existing ?? createPerson(createId(), { name, isArchived }, now);
+    const before = existing ?? createPerson(createId(), getInitialFields(cards), now);
     const report = (reason: string): void => void issues.push({ subject: before.name, reason });
     const context = { createId, circles, report };
     const addedMoments = momentsByPersonId.get(before.id) ?? [];
@@ -92,4 +92,12 @@ export async function applyImport(
     counts: { ...counts, momentCount: moments.length, circleCount: newCircles.length },
     issues,
   };
+}
+
+/** Returns the fields that `fillPerson` never changes, and the notes of all cards if they fit. */
+function getInitialFields(cards: ImportEntry['cards']): Partial<PersonFields> {
+  const [{ name, isArchived }] = cards;
+  const notes = [...new Set(cards.flatMap((card) => card.notes ?? []))].join('\n\n');
+  const canKeepNotes = notes !== '' && notes.length <= PERSON_LIMITS.notesLength;
+  return { name, isArchived, notes: canKeepNotes ? notes : null };
 }

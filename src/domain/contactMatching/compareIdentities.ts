@@ -1,9 +1,10 @@
 import { toLocationKey } from '../locations/toLocationKey';
-import { type Identity, isSamePhoneKey, toNameKey } from './identity';
+import { type Identity, isSamePhoneKey, toNameKey, toPhoneKey } from './identity';
 
 /** Words that turn a name into the name of a relative or of a couple. */
 const DISTINGUISHING_WORDS = new Set('jr sr jnr snr junior senior ii iii mrs & + and'.split(' '));
 const TITLES = new Set('mr mrs ms miss dr prof herr frau mme aunt auntie uncle the'.split(' '));
+const MOBILE_LABEL_PATTERN = /mobil|cell|iphone|handy/i;
 
 export function hasSharedEmail(first: Identity, second: Identity): boolean {
   return first.emailKeys.some((key) => second.emailKeys.includes(key));
@@ -12,6 +13,19 @@ export function hasSharedEmail(first: Identity, second: Identity): boolean {
 export function hasSharedPhone(first: Identity, second: Identity): boolean {
   return first.phoneKeys.some((key) =>
     second.phoneKeys.some((otherKey) => isSamePhoneKey(key, otherKey)),
+  );
+}
+
+/** A household shares a landline, but rarely a number that either side labels as mobile. */
+export function hasSharedMobile(first: Identity, second: Identity): boolean {
+  return hasMobileOf(first, second) || hasMobileOf(second, first);
+}
+
+function hasMobileOf({ phoneKeys }: Identity, owner: Identity): boolean {
+  return owner.fields.phones.some(
+    ({ label, value }) =>
+      MOBILE_LABEL_PATTERN.test(label) &&
+      phoneKeys.some((key) => isSamePhoneKey(key, toPhoneKey(value))),
   );
 }
 

@@ -5,6 +5,7 @@ import {
   hasAnyConflict,
   hasBirthdayConflict,
   hasSharedEmail,
+  hasSharedMobile,
   hasSharedPhone,
 } from './compareIdentities';
 import { type Identity, toIdentity } from './identity';
@@ -52,7 +53,9 @@ function hasSharedKey(first: CardIdentity, second: CardIdentity): boolean {
   return (
     (sourceId !== null && sourceId === second.fields.sourceId) ||
     hasSharedEmail(first, second) ||
-    hasSharedPhone(first, second)
+    hasSharedMobile(first, second) ||
+    // A parent and a child can have one name and one landline.
+    (hasSharedPhone(first, second) && !hasAnyConflict(first, second))
   );
 }
 

@@ -62,7 +62,7 @@ export async function matchContacts(
 /** Several groups can match one person here, because the user may have merged them. */
 async function matchBySourceId(groups: readonly CardGroup[], state: MatchState): Promise<void> {
   const { bySourceId, byFingerprint } = state.index;
-  const sharedSourceIds = listSharedSourceIds(groups);
+  const sharedSourceIds = listSharedSourceIds(groups, state.index);
   for (const group of groups) {
     for (const { fields: card } of group) {
       const { sourceId } = card;
@@ -79,13 +79,16 @@ async function matchBySourceId(groups: readonly CardGroup[], state: MatchState):
   }
 }
 
-/** Some exporters write the same id on every card. */
-function listSharedSourceIds(groups: readonly CardGroup[]): Set<string> {
-  const seenIds = new Set<string>();
-  const sharedIds = new Set<string>();
+/** Some exporters write the same id on every card, in this source or in an earlier one. */
+function listSharedSourceIds(groups: readonly CardGroup[], index: PersonIndex): Set<string> {
+  const groupsBySourceId = new Map<string, CardGroup>();
+  const sharedIds = new Set(index.sharedSourceIds);
   for (const group of groups) {
-    const { sourceId } = group[0].fields;
-    if (sourceId !== null) (seenIds.has(sourceId) ? sharedIds : seenIds).add(sourceId);
+    for (const { fields: card } of group) {
+      if (card.sourceId === null) continue;
+      if ((groupsBySourceId.get(card.sourceId) ?? group) !== group) sharedIds.add(card.sourceId);
+      groupsBySourceId.set(card.sourceId, group);
+    }
   }
   return sharedIds;
 }

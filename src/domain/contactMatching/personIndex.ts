@@ -9,6 +9,8 @@ export type PersonIdentity = Identity<Person>;
 export interface PersonIndex {
   /** Includes each person's own id, which Keeper's exports carry as the source id. */
   bySourceId: Map<string, PersonIdentity>;
+  /** The source ids that several people have. */
+  sharedSourceIds: Set<string>;
   byFingerprint: Map<string, PersonIdentity>;
   byEmail: CandidateIndex<PersonIdentity>;
   byPhoneSuffix: CandidateIndex<PersonIdentity>;
@@ -21,6 +23,7 @@ export async function createPersonIndex(
 ): Promise<PersonIndex> {
   const index: PersonIndex = {
     bySourceId: new Map(),
+    sharedSourceIds: new Set(),
     byFingerprint: new Map(),
     byEmail: new CandidateIndex(),
     byPhoneSuffix: new CandidateIndex(),
@@ -30,7 +33,9 @@ export async function createPersonIndex(
     const identity = toIdentity(person);
     index.bySourceId.set(person.id, identity);
     for (const sourceId of person.sourceIds) {
-      (isFingerprint(sourceId) ? index.byFingerprint : index.bySourceId).set(sourceId, identity);
+      if (isFingerprint(sourceId)) index.byFingerprint.set(sourceId, identity);
+      else if (index.bySourceId.has(sourceId)) index.sharedSourceIds.add(sourceId);
+      else index.bySourceId.set(sourceId, identity);
     }
     for (const key of identity.emailKeys) index.byEmail.add(key, identity);
     for (const key of identity.phoneKeys) index.byPhoneSuffix.add(getPhoneSuffix(key), identity);

@@ -17,8 +17,8 @@ export function applyMerge(
   { today, now, createId }: MergeContext,
 ): AppData {
   const recordFields = { personId: person.id, updatedAt: now };
-  const overflowMoments = overflows.flatMap(({ label, text }) =>
-    splitIntoNotes(text).map((note): Moment => ({
+  const overflowMoments = overflows.flatMap(({ label, values }) =>
+    joinIntoNotes(values).map((note): Moment => ({
       id: createId(),
       date: today,
       title: `More ${label}, from a merged profile`,
@@ -33,16 +33,16 @@ export function applyMerge(
   return putMoments(merged, [...moments, ...overflowMoments]);
 }
 
-function splitIntoNotes(text: string): string[] {
-  const characters = Array.from(text);
+/** Returns as few notes as hold `values`, one per line. */
+function joinIntoNotes(values: readonly string[]): string[] {
   const notes: string[] = [];
-  for (let start = 0; start < characters.length; start += MAX_MOMENT_NOTE_LENGTH) {
-    notes.push(
-      characters
-        .slice(start, start + MAX_MOMENT_NOTE_LENGTH)
-        .join('')
-        .trim(),
-    );
+  for (const value of values) {
+    const lastNote = notes.at(-1);
+    if (lastNote !== undefined && lastNote.length + value.length < MAX_MOMENT_NOTE_LENGTH) {
+      notes[notes.length - 1] = `${lastNote}\n${value}`;
+    } else {
+      notes.push(value);
+    }
   }
   return notes;
 }

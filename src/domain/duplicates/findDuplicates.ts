@@ -4,14 +4,13 @@ import {
   hasCompatibleName,
   hasSameGivenName,
   hasSharedEmail,
+  hasSharedMobile,
   hasSharedPhone,
 } from '../contactMatching/compareIdentities';
 import { getPhoneSuffix, toIdentity } from '../contactMatching/identity';
 import type { PersonIdentity } from '../contactMatching/personIndex';
 import type { Person } from '../people/person';
 import { createTaskRunner, type TaskOptions } from '../tasks/taskRunner';
-
-const MOBILE_LABEL_PATTERN = /mobil|cell|iphone|handy/i;
 
 /** Most convincing first. The values are shown to the user. */
 const REASONS = [
@@ -99,15 +98,7 @@ function findReason(first: PersonIdentity, second: PersonIdentity): DuplicateRea
   const isSimilarName = isCompatibleName || hasSameGivenName(first, second);
   if (isSameEmail) return isSimilarName ? 'Similar name, same email address' : 'Same email address';
   if (isSamePhone && isSimilarName) return 'Similar name, same phone number';
-  if (isSamePhone && (hasSharedMobile(first, second) || hasSharedMobile(second, first))) {
-    return 'Same mobile number';
-  }
+  if (isSamePhone && hasSharedMobile(first, second)) return 'Same mobile number';
   if (!isCompatibleName) return null;
   return isSameBirthday ? 'Similar name, same birthday' : 'Similar name';
-}
-
-/** A household shares a landline, but rarely a mobile number. */
-function hasSharedMobile({ fields }: PersonIdentity, other: PersonIdentity): boolean {
-  const phones = fields.phones.filter(({ label }) => MOBILE_LABEL_PATTERN.test(label));
-  return hasSharedPhone(toIdentity({ ...fields, phones }), other);
 }

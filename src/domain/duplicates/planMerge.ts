@@ -35,7 +35,8 @@ const TEXT_FIELDS = {
 export interface MergeOverflow {
   /** The field's name in a sentence, such as "gift ideas". */
   label: string;
-  text: string;
+  /** Each is within `MAX_MOMENT_NOTE_LENGTH`. */
+  values: string[];
 }
 
 export interface MergePlan {
@@ -88,7 +89,7 @@ function chooseFields(
       const { label, maxLength } = TEXT_FIELDS[field];
       const text = [first[field], second[field]].filter(Boolean).join('\n\n');
       if (countCharacters(text) <= maxLength) person = { ...person, [field]: text || null };
-      else overflows.push({ label, text: second[field] ?? '' });
+      else overflows.push({ label, values: [second[field] ?? ''] });
     }
   }
   return { person, overflows };
@@ -107,7 +108,7 @@ function uniteLists(
   ): Item[] {
     const { accepted, overflow } = selectAdditions<Value, Item>(items, additions, rule);
     if (overflow.length > 0) {
-      overflows.push({ label: rule.pluralLabel, text: overflow.map(rule.formatItem).join('\n') });
+      overflows.push({ label: rule.pluralLabel, values: overflow.map(rule.formatItem) });
     }
     return [...items, ...accepted];
   }

@@ -62,7 +62,7 @@ export function BatchCircleForm({
         enterKeyHint="done"
         onSubmitEditing={saveNewName}
       />
-      <Button title="Use new circle" onPress={saveNewName} />
+      <Button title="Use new circle" variant="tonal" onPress={saveNewName} />
     </>
   );
 }

@@ -61,11 +61,14 @@ export function ImportReview(props: ImportReviewProps): ReactElement {
     }
   }
 
+  const startImport = (): void => void importSelection();
+
   if (summary) {
     const hasPossibleDuplicates = listSelectedEntries().some(({ possibleMatch }) => possibleMatch);
     return (
       <SummaryStep
         summary={summary}
+        batch={batch}
         hasPossibleDuplicates={hasPossibleDuplicates}
         onRestart={onBack}
       />
@@ -83,7 +86,7 @@ export function ImportReview(props: ImportReviewProps): ReactElement {
   if (step === 'failed') {
     return (
       <StepFrame onBack={showList}>
-        <FailureStep failure={IMPORT_FAILURE} retryTitle="Try again" onRetry={importSelection} />
+        <FailureStep failure={IMPORT_FAILURE} retryTitle="Try again" onRetry={startImport} />
       </StepFrame>
     );
   }
@@ -104,10 +107,10 @@ export function ImportReview(props: ImportReviewProps): ReactElement {
   }
   return (
     <StepFrame
-      title="Choose people"
+      title="Import"
       onBack={selection.hasToggledEntry ? () => setIsConfirmingBack(true) : onBack}
     >
-      <PreviewList entries={preview.entries} selection={selection} onImport={importSelection}>
+      <PreviewList entries={preview.entries} selection={selection} onImport={startImport}>
         <PreviewIntro source={source} entries={preview.entries} onShareMore={props.onShareMore} />
         <BatchOptions
           batch={batch}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ListGroupItem } from '../../components/ListGroupItem';
 import { ListRow } from '../../components/ListRow';
+import { ScrollContent } from '../../components/ScrollContent';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useScreenContentStyle } from '../../components/useScreenContentStyle';
 import type { ImportIssue } from '../../domain/contactImport/importedContact';
@@ -16,14 +17,16 @@ interface IssueListProps {
 }
 
 export function IssueList({ issues, children }: IssueListProps): ReactElement {
+  const contentStyle = useScreenContentStyle();
+  if (issues.length === 0) return <ScrollContent>{children}</ScrollContent>;
   return (
     <FlashList
       data={issues}
-      contentContainerStyle={useScreenContentStyle()}
+      contentContainerStyle={contentStyle}
       ListHeaderComponent={
         <View style={styles.header}>
           {children}
-          {issues.length > 0 && <SectionHeader title="Left out or changed" />}
+          <SectionHeader title="Left out or changed" />
         </View>
       }
       renderItem={({ item: { subject, reason }, index }) => (

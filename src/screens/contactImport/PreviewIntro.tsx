@@ -18,7 +18,7 @@ interface PreviewIntroProps {
 export function PreviewIntro({ source, entries, onShareMore }: PreviewIntroProps): ReactElement {
   const matchCount = useMemo(() => entries.filter(({ match }) => match).length, [entries]);
   const title = `${formatPersonCount(entries.length)} found`;
-  const matchText = ` ${formatCount(matchCount, 'is', 'are')} already in Keeper, where your edits stay as they are.`;
+  const matchText = ` · ${formatCount(matchCount, 'is', 'are')} already in Keeper`;
   useAnnouncement(title);
   return (
     <>
@@ -26,7 +26,7 @@ export function PreviewIntro({ source, entries, onShareMore }: PreviewIntroProps
         <Text variant="title" role="heading">
           {title}
         </Text>
-        <Text variant="secondary">{`From ${source.title}.${matchCount > 0 ? matchText : ''}`}</Text>
+        <Text variant="secondary">{`From ${source.title}${matchCount > 0 ? matchText : ''}`}</Text>
       </View>
       {source.isAccessLimited && (
         <Notice

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BottomBar } from '../../components/BottomBar';
@@ -32,13 +32,25 @@ export function PreviewList({
   const { selectedIds, toggleEntry } = selection;
   const [query, setQuery] = useState('');
   const shownEntries = useMemo(() => searchEntries(entries, query), [entries, query]);
+  const listRef = useRef<FlashListRef<ImportEntry>>(null);
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
 
   return (
     <>
       <View style={styles.search}>
-        <SearchField label="Search contacts" value={query} onChangeText={setQuery} />
+        <SearchField
+          label="Search contacts"
+          value={query}
+          placeholder="Search"
+          onChangeText={changeQuery}
+        />
       </View>
       <FlashList
+        ref={listRef}
         data={shownEntries}
         keyExtractor={({ id }) => id}
         keyboardDismissMode="on-drag"

@@ -1,7 +1,9 @@
 import { type ReactElement, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
+import { Text } from '../../components/Text';
 import { hasBirthday, type ImportEntry } from '../../domain/contactMatching/importEntry';
 import type { EntrySelection } from './useEntrySelection';
 
@@ -25,7 +27,10 @@ export function SelectionChips({ entries, selection }: SelectionChipsProps): Rea
     entries.every((entry) => selectedIds.has(entry.id) === predicate(entry)),
   );
   return (
-    <ChipGroup role="radiogroup" aria-label="Selection">
+    <ChipGroup role="radiogroup" aria-label="Selection" style={styles.group}>
+      <Text variant="secondaryStrong" color="textSecondary">
+        Select
+      </Text>
       {presets.map((preset) => (
         <Chip
           key={preset.title}
@@ -39,3 +44,5 @@ export function SelectionChips({ entries, selection }: SelectionChipsProps): Rea
     </ChipGroup>
   );
 }
+
+const styles = StyleSheet.create({ group: { alignItems: 'center' } });

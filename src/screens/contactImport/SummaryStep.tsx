@@ -12,6 +12,7 @@ import { Notice } from '../../components/Notice';
 import { ScrollContent } from '../../components/ScrollContent';
 import { StatusView } from '../../components/StatusView';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import type { ImportBatch } from '../../domain/contactMatching/importBatch';
 import { formatPersonCount } from '../../domain/formatting/formatCount';
 import { undoChange } from '../../store/changes';
 import type { ImportSummary } from '../../store/contactImport/importContacts';
@@ -22,15 +23,19 @@ import { StepFrame } from './StepFrame';
 import { SummaryCounts } from './SummaryCounts';
 
 const UNDONE_TITLE = 'Import undone';
+const REMINDER_HINT =
+  'For a nudge to reach out, select people in People and give them an interval.';
 
 interface SummaryStepProps {
   summary: ImportSummary;
+  batch: ImportBatch;
   hasPossibleDuplicates: boolean;
   onRestart: () => void;
 }
 
 export function SummaryStep({
   summary,
+  batch,
   hasPossibleDuplicates,
   onRestart,
 }: SummaryStepProps): ReactElement {
@@ -39,6 +44,7 @@ export function SummaryStep({
   const hasWriteFailed = useStoreState((state) => state.hasWriteFailed);
   const [isUndone, setIsUndone] = useState(false);
   const title = formatTitle(summary);
+  const hasHint = summary.addedCount > 0 && batch.interval.isContactReminderDisabled;
   useAnnouncement(isUndone ? UNDONE_TITLE : title);
 
   function undoImport(): void {
@@ -67,7 +73,12 @@ export function SummaryStep({
   return (
     <StepFrame>
       <IssueList issues={summary.issues}>
-        <StatusView icon={Check} tint="green" title={title} />
+        <StatusView
+          icon={Check}
+          tint="green"
+          title={title}
+          message={hasHint ? REMINDER_HINT : undefined}
+        />
         {hasWriteFailed && (
           <Notice
             icon={CircleAlert}

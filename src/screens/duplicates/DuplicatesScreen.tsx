@@ -40,7 +40,7 @@ export function DuplicatesScreen({ navigation }: ScreenProps<'Duplicates'>): Rea
           ListHeaderComponent={
             <LargeTitle
               title={TITLE}
-              subtitle={`${formatCount(pairs.length, 'pair')} may be the same person. Tap to compare and merge.`}
+              subtitle={`${formatCount(pairs.length, 'pair')} to compare and merge`}
             />
           }
           renderItem={({ item }) => <DuplicatePairCard pair={item} onPress={openPair} />}

@@ -1,5 +1,5 @@
 import Merge from 'lucide-react-native/icons/merge';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { BottomBar } from '../../components/BottomBar';
@@ -31,10 +31,7 @@ export function MergeForm({ first, second, onMerge }: MergeFormProps): ReactElem
   const data = useAppData();
   const [choices, setChoices] = useState<MergeChoices>({});
   const conflicts = listMergeConflicts(first, second);
-  const plan = useMemo(
-    () => planMerge(data, first, second, choices),
-    [data, first, second, choices],
-  );
+  const plan = planMerge(data, first, second, choices);
 
   return (
     <>

@@ -9,20 +9,22 @@ import { formatCount } from '../../domain/formatting/formatCount';
 import type { Person } from '../../domain/people/person';
 import { useStoreState } from '../../store/storeContext';
 import { spacing } from '../../theme/metrics';
+import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import { formatIdentityDetails } from './formatIdentityDetails';
 
 export function PersonSummary({ person }: { person: Person }): ReactElement {
   const momentCount = useStoreState(({ data }) => getMoments(data, person.id).length);
+  const hasAvatar = !useIsNarrowLayout();
   const details = [
     formatIdentityDetails(person, useLocale()),
     momentCount > 0 && formatCount(momentCount, 'moment'),
-  ];
+  ].filter(Boolean);
   return (
     <View style={styles.row}>
-      <Avatar person={person} />
+      {hasAvatar && <Avatar person={person} />}
       <View style={styles.text}>
         <Text variant="bodyStrong">{person.name}</Text>
-        <Text variant="secondary">{details.filter(Boolean).join(' · ') || 'Few details'}</Text>
+        {details.length > 0 && <Text variant="secondary">{details.join(' · ')}</Text>}
       </View>
     </View>
   );
