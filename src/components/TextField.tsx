@@ -1,6 +1,12 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, type Ref, use, useState } from 'react';
-import { TextInput, type TextInputInstance, type TextInputProps, View } from 'react-native';
+import {
+  Platform,
+  TextInput,
+  type TextInputInstance,
+  type TextInputProps,
+  View,
+} from 'react-native';
 
 import { countCharacters } from '../domain/text/countCharacters';
 import { createStylesHook, useTheme } from '../theme/theme';
@@ -62,6 +68,9 @@ export function TextField({
           accessibilityHint={error}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
+          selectionHandleColor={colors.accent}
+          // It colors the cursor on iOS. Android would paint it opaque behind the selected text.
+          selectionColor={Platform.OS === 'ios' ? colors.accent : undefined}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={MAX_FONT_SCALES.body}
           onFocus={(event) => {

@@ -1,5 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { createStylesHook } from '../theme/theme';
 
@@ -25,6 +31,8 @@ export function Touchable({
     <Pressable
       role={role}
       aria-label={label}
+      // iOS has no trait for this role, so VoiceOver would read a tab as plain text.
+      aria-valuetext={role === 'tab' && Platform.OS === 'ios' ? 'tab' : undefined}
       style={({ pressed }) => [
         style,
         pressed && styles[feedback],

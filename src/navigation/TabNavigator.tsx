@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 
 import { ContactLogPrompt } from '../screens/contact/ContactLogPrompt';
 import { LocationsScreen } from '../screens/locations/LocationsScreen';
-import { NotificationHost } from '../screens/notifications/NotificationHost';
+import { NotificationOffer } from '../screens/notifications/NotificationOffer';
 import { PeopleScreen } from '../screens/people/PeopleScreen';
 import { DraftRestorer } from '../screens/personEditor/DraftRestorer';
 import type { TabParamList } from '../screens/routes';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { NotificationTapHandler } from '../screens/shell/NotificationTapHandler';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import { TabBar } from './TabBar';
 
@@ -26,7 +27,8 @@ export function TabNavigator(): ReactElement {
         <Tab.Screen name="Settings" component={SettingsScreen} />
       </Tab.Navigator>
       {/* These need navigation and must outlive every screen, as the tabs do. */}
-      <NotificationHost />
+      <NotificationTapHandler />
+      <NotificationOffer />
       <ContactLogPrompt />
       <DraftRestorer />
     </>

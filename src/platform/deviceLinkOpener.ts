@@ -1,14 +1,10 @@
 import { Linking } from 'react-native';
 
-import type { LinkOpener } from '../services/linkOpener';
-
-const ALLOWED_URL_PATTERN = /^(tel|sms|mailto):/;
+import { assertContactUrl, type LinkOpener } from '../services/linkOpener';
 
 export const deviceLinkOpener: LinkOpener = {
   async openUrl(url) {
-    if (!ALLOWED_URL_PATTERN.test(url)) {
-      throw new Error(`url must use the tel, sms or mailto scheme, received "${url}"`);
-    }
+    assertContactUrl(url);
     await Linking.openURL(url);
   },
   openSettings: () => Linking.openSettings(),

@@ -9,6 +9,15 @@ export interface FileLocation {
   name: string;
 }
 
+const PATH_SEGMENT_PATTERN = /^(?!\.\.?$)[^/\\\p{Cc}]+$/u;
+
+/** Throws for a `name` that could resolve to a file outside its directory. */
+export function assertPathSegment(name: string): void {
+  if (!PATH_SEGMENT_PATTERN.test(name)) {
+    throw new Error(`name must be one path segment, received ${JSON.stringify(name)}`);
+  }
+}
+
 export interface FileReader {
   /** Returns the next bytes, at most `maxByteCount`. An empty array marks the end of the file. */
   read(maxByteCount: number): Promise<Uint8Array>;

@@ -1,3 +1,4 @@
+import { TaskCancelledError } from '../../src/domain/tasks/taskRunner';
 import type {
   ContactsAccess,
   DeviceContact,
@@ -22,8 +23,10 @@ export function createFakeDeviceContacts(): FakeDeviceContacts {
     async presentAccessPicker() {
       addressBook.contacts.push(...addressBook.unsharedContacts.splice(0));
     },
-    async listContacts() {
+    async listContacts({ signal, onProgress }) {
       if (addressBook.access === 'denied') throw new Error('Contacts permission is missing');
+      onProgress?.(1);
+      if (signal?.aborted) throw new TaskCancelledError();
       return { contacts: [...addressBook.contacts], unreadableCount: addressBook.unreadableCount };
     },
   };

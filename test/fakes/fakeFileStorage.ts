@@ -1,6 +1,10 @@
 import { Base64 } from 'js-base64';
 
-import type { FileLocation, FileStorage } from '../../src/services/fileStorage';
+import {
+  assertPathSegment,
+  type FileLocation,
+  type FileStorage,
+} from '../../src/services/fileStorage';
 
 export const FAKE_URI_PREFIX = 'file:///keeper/';
 const AVAILABLE_BYTE_COUNT = 8 * 1024 ** 3;
@@ -11,7 +15,20 @@ export interface FakeFileStorage extends FileStorage {
 }
 
 export function getFakePath({ directory, name }: FileLocation): string {
+  assertPathSegment(name);
   return `${directory}/${name}`;
+}
+
+function createFileHandle(file: FileLocation): { assertOpen(): void; close(): Promise<void> } {
+  let isClosed = false;
+  return {
+    assertOpen() {
+      if (isClosed) throw new Error(`The handle of ${getFakePath(file)} is closed`);
+    },
+    async close() {
+      isClosed = true;
+    },
+  };
 }
 
 export function createFakeFileStorage(files = new Map<string, Uint8Array>()): FakeFileStorage {
@@ -51,22 +68,26 @@ export function createFakeFileStorage(files = new Map<string, Uint8Array>()): Fa
     writeBase64: async (file, base64) => writeBytes(file, Base64.toUint8Array(base64)),
     async openReader(file) {
       const bytes = await readBytes(file);
+      const { assertOpen, close } = createFileHandle(file);
       let offset = 0;
       return {
         async read(maxByteCount) {
+          assertOpen();
           const chunk = bytes.subarray(offset, offset + maxByteCount);
           offset += chunk.length;
           return chunk;
         },
-        async close() {},
+        close,
       };
     },
     async openWriter(file) {
+      const { assertOpen, close } = createFileHandle(file);
       let buffer = new Uint8Array(0);
       let byteCount = 0;
       await writeBytes(file, buffer);
       return {
         async write(bytes) {
+          assertOpen();
           if (byteCount + bytes.length > buffer.length) {
             const largerBuffer = new Uint8Array(2 * (byteCount + bytes.length));
             largerBuffer.set(buffer);
@@ -76,7 +97,7 @@ export function createFakeFileStorage(files = new Map<string, Uint8Array>()): Fa
           byteCount += bytes.length;
           await writeBytes(file, buffer.subarray(0, byteCount));
         },
-        async close() {},
+        close,
       };
     },
     copyFile,

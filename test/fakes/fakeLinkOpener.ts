@@ -1,4 +1,4 @@
-import type { LinkOpener } from '../../src/services/linkOpener';
+import { assertContactUrl, type LinkOpener } from '../../src/services/linkOpener';
 
 export interface FakeLinkOpener extends LinkOpener {
   readonly openedUrls: string[];
@@ -12,6 +12,7 @@ export function createFakeLinkOpener(): FakeLinkOpener {
     settingsOpenCount: 0,
     hasUrlHandler: true,
     async openUrl(url) {
+      assertContactUrl(url);
       if (!opener.hasUrlHandler) throw new Error(`No installed app handles ${url}`);
       opener.openedUrls.push(url);
     },

@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 import { Text } from '../Text';
-import { useAnnouncement } from '../useAnnouncement';
 import { Overlay } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
 
 export interface DialogProps {
   isOpen: boolean;
@@ -21,16 +21,17 @@ export interface DialogProps {
 export function Dialog({ isOpen, title, message, onClose, children }: DialogProps): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  useAnnouncement(isOpen ? title : null);
   return (
     <Overlay isOpen={isOpen} label={title} onRequestClose={onClose}>
       {isOpen && (
         <KeyboardAvoidingView behavior="padding" style={styles.container}>
           <View style={[styles.dialog, { marginTop: top, marginBottom: bottom }]}>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              <Text variant="heading" role="heading">
-                {title}
-              </Text>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.scrollView}
+              contentContainerStyle={styles.content}
+            >
+              <OverlayTitle title={title} />
               {message ? <Text color="textSecondary">{message}</Text> : null}
               <View style={styles.actions}>{children}</View>
             </ScrollView>
@@ -57,6 +58,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
+  // With the default `flexGrow` of 1, Yoga stretches the dialog to the height of the window.
+  scrollView: { flexGrow: 0 },
   content: { gap: spacing.sm, padding: spacing.xl },
   actions: { gap: spacing.sm, marginTop: spacing.md },
 }));

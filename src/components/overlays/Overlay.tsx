@@ -1,5 +1,13 @@
 import { Portal } from '@gorhom/portal';
-import { type ReactElement, type ReactNode, use, useEffect, useId, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  use,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useState,
+} from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
@@ -39,21 +47,22 @@ export function Overlay({ isOpen, ...props }: OverlayProps): ReactElement | null
 function OverlayLayer({ isOpen, label, onRequestClose, children }: OverlayProps): ReactElement {
   const { colors } = useTheme();
   const id = useId();
-  const { openIds, setOpenIds } = use(OverlayStackContext);
+  const { openIds, pushOverlay } = use(OverlayStackContext);
   const isMotionReduced = useReducedMotion();
   const isCovered = openIds.includes(id) && openIds.at(-1) !== id;
+  const requestClose = useEffectEvent(onRequestClose);
 
   useAndroidBackButton(isOpen, onRequestClose);
   useEffect(() => {
     Keyboard.dismiss();
-    if (!isOpen) return;
-    setOpenIds((ids) => [...ids, id]);
-    return () => setOpenIds((ids) => ids.filter((openId) => openId !== id));
-  }, [isOpen, id, setOpenIds]);
+    if (isOpen) return pushOverlay({ id, requestClose: () => requestClose() });
+  }, [isOpen, id, pushOverlay]);
 
   return (
     <Portal>
       <View
+        // The portal host renders an array. Without a key, removing one overlay resets the next.
+        key={id}
         role="dialog"
         aria-label={label}
         aria-modal={isOpen && !isCovered}

@@ -1,6 +1,5 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 
-import { useAnnouncement } from '../useAnnouncement';
 import { DiscardChangesDialog } from './DiscardChangesDialog';
 import { Overlay } from './Overlay';
 import { SheetContext } from './sheetContext';
@@ -31,7 +30,6 @@ export function Sheet({
   const [isConfirming, setIsConfirming] = useState(false);
   const contextValue = useMemo(() => ({ setHasUnsavedChanges }), []);
   const requestClose = (): void => (hasUnsavedChanges ? setIsConfirming(true) : onClose());
-  useAnnouncement(isOpen ? title : null);
 
   return (
     <>

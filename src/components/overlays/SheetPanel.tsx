@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
@@ -7,7 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_DURATION_MS, radii, spacing } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 import { IconButton } from '../IconButton';
-import { Text } from '../Text';
+import { OverlayTitle } from './OverlayTitle';
+import { SheetScrollView } from './SheetScrollView';
 
 const TALL_SNAP_POINTS = ['88%'];
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
@@ -38,9 +39,7 @@ export function SheetPanel(props: SheetPanelProps): ReactElement {
   const content = (
     <>
       <View style={styles.header}>
-        <Text variant="heading" role="heading" style={styles.title}>
-          {shownProps.title}
-        </Text>
+        <OverlayTitle title={shownProps.title} style={styles.title} />
         <IconButton icon={X} label="Close" color="textSecondary" onPress={onRequestClose} />
       </View>
       {shownProps.children}
@@ -68,12 +67,9 @@ export function SheetPanel(props: SheetPanelProps): ReactElement {
       {isTall ? (
         <View style={[styles.content, styles.tallContent]}>{content}</View>
       ) : (
-        <BottomSheetScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.lg }]}
-        >
+        <SheetScrollView contentStyle={[styles.content, { paddingBottom: bottom + spacing.lg }]}>
           {content}
-        </BottomSheetScrollView>
+        </SheetScrollView>
       )}
     </BottomSheet>
   );

@@ -1,8 +1,10 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import type { FileLocation, StorageDirectory } from '../../services/fileStorage';
-
-const PATH_SEGMENT_PATTERN = /^(?!\.\.?$)[^/\\\p{Cc}]+$/u;
+import {
+  assertPathSegment,
+  type FileLocation,
+  type StorageDirectory,
+} from '../../services/fileStorage';
 
 export function resolveDirectory(directory: StorageDirectory): Directory {
   // The root of the system cache also holds files of libraries, such as the fonts in use.
@@ -11,9 +13,7 @@ export function resolveDirectory(directory: StorageDirectory): Directory {
 }
 
 export function resolveFile({ directory, name }: FileLocation): File {
-  if (!PATH_SEGMENT_PATTERN.test(name)) {
-    throw new Error(`name must be one path segment, received ${JSON.stringify(name)}`);
-  }
+  assertPathSegment(name);
   return new File(resolveDirectory(directory), name);
 }
 

@@ -1,12 +1,15 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-import { MAX_PHOTO_DIMENSION, type PhotoEncoder } from '../../services/photoEncoder';
+import {
+  assertLocalUri,
+  MAX_PHOTO_DIMENSION,
+  type PhotoEncoder,
+} from '../../services/photoEncoder';
 import { deleteIfExists, resolveWritableFile } from '../files/storagePaths';
 import { deleteTemporaryPhoto } from './temporaryPhotos';
 
 const JPEG_QUALITY = 0.8;
-const LOCAL_URI_PATTERN = /^(file:\/\/\/|content:\/\/)/;
 
 /** Returns a new file in the library's cache. Decoding applies the orientation and drops EXIF. */
 async function renderJpeg(sourceUri: string): Promise<File> {
@@ -38,10 +41,7 @@ async function assertCompleteJpeg(jpeg: File): Promise<void> {
 
 export const devicePhotoEncoder: PhotoEncoder = {
   async encodePhoto(sourceUri, destination) {
-    // The library would download a remote URI.
-    if (!LOCAL_URI_PATTERN.test(sourceUri)) {
-      throw new Error('sourceUri must start with file:/// or content://');
-    }
+    assertLocalUri(sourceUri);
     try {
       const destinationFile = resolveWritableFile(destination);
       const jpeg = await renderJpeg(sourceUri);
