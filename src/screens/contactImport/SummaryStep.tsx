@@ -23,8 +23,7 @@ import { StepFrame } from './StepFrame';
 import { SummaryCounts } from './SummaryCounts';
 
 const UNDONE_TITLE = 'Import undone';
-const REMINDER_HINT =
-  'For a nudge to reach out, select people in People and give them an interval.';
+const REMINDER_HINT = 'To be reminded to reach out, select them in People and set an interval.';
 
 interface SummaryStepProps {
   summary: ImportSummary;
