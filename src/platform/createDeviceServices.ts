@@ -4,5 +4,7 @@ import { createDeviceNotificationScheduler } from './notifications/createDeviceN
 
 /** Call it once, outside React: a notification event can start the app without rendering it. */
 export function createDeviceServices(): Services {
-  return { ...createExpoSdkServices(), notificationScheduler: createDeviceNotificationScheduler() };
+  const services = createExpoSdkServices();
+  const notificationScheduler = createDeviceNotificationScheduler(services.keyValueStorage);
+  return { ...services, notificationScheduler };
 }

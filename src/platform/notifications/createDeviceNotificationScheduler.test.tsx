@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import notifee, { AlarmType, AuthorizationStatus } from 'react-native-notify-kit';
 
+import { createFakeKeyValueStorage } from '../../../test/fakes/fakeKeyValueStorage';
 import type { ScheduledNotification } from '../../services/notificationScheduler';
 import { createDeviceNotificationScheduler } from './createDeviceNotificationScheduler';
 
@@ -19,7 +20,7 @@ const native = {
 };
 Object.defineProperty(notifee, 'native', { value: native });
 
-const scheduler = createDeviceNotificationScheduler();
+const scheduler = createDeviceNotificationScheduler(createFakeKeyValueStorage());
 const DIGEST: ScheduledNotification = {
   id: 'digest',
   title: 'Sam <work> & Jo',
@@ -75,7 +76,7 @@ test.each([
 if (Platform.OS === 'android') {
   test('the first listScheduled after a start sets each alarm again', async () => {
     await scheduler.schedule(DIGEST);
-    await createDeviceNotificationScheduler().listScheduled();
+    await createDeviceNotificationScheduler(createFakeKeyValueStorage()).listScheduled();
     expect(native.createTriggerNotification).toHaveBeenCalledTimes(2);
   });
 

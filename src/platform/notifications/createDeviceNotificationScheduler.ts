@@ -8,6 +8,7 @@ import notifee, {
   TriggerType,
 } from 'react-native-notify-kit';
 
+import type { KeyValueStorage } from '../../services/keyValueStorage';
 import type {
   NotificationPermission,
   NotificationScheduler,
@@ -56,7 +57,7 @@ async function restoreAlarms(notifications: readonly ScheduledNotification[]): P
   }
 }
 
-export function createDeviceNotificationScheduler(): NotificationScheduler {
+export function createDeviceNotificationScheduler(storage: KeyValueStorage): NotificationScheduler {
   let mayLackAlarms = Platform.OS === 'android';
   return {
     getPermission: async () => readPermission(await notifee.getNotificationSettings()),
@@ -82,6 +83,6 @@ export function createDeviceNotificationScheduler(): NotificationScheduler {
       );
     },
     clearDelivered: () => notifee.cancelDisplayedNotifications(),
-    subscribeToTaps: listenForTaps(),
+    subscribeToTaps: listenForTaps(storage),
   };
 }

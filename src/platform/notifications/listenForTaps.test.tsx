@@ -1,5 +1,6 @@
 import notifee, { type Event, EventType } from 'react-native-notify-kit';
 
+import { createFakeKeyValueStorage } from '../../../test/fakes/fakeKeyValueStorage';
 import { listenForTaps } from './listenForTaps';
 import { toSystemNotification } from './notificationPayload';
 
@@ -7,6 +8,7 @@ const onForegroundEvent = jest.spyOn(notifee, 'onForegroundEvent').mockReturnVal
 const onBackgroundEvent = jest.spyOn(notifee, 'onBackgroundEvent');
 const getInitialNotification = jest.spyOn(notifee, 'getInitialNotification');
 const listener = jest.fn();
+const storage = createFakeKeyValueStorage();
 
 function createNotification(triggerTime = 1) {
   return toSystemNotification({ id: 'n', title: 'T', body: 'B', personId: 'mei', triggerTime });
@@ -29,17 +31,18 @@ const flushPromises = () => jest.runAllTimersAsync();
 
 beforeEach(() => {
   jest.clearAllMocks();
+  storage.values.clear();
   getInitialNotification.mockResolvedValue(null);
 });
 
 test('a foreground tap reaches the listener', () => {
-  listenForTaps()(listener);
+  listenForTaps(storage)(listener);
   emitForegroundEvent(createEvent());
   expect(listener.mock.calls).toEqual([['mei']]);
 });
 
 test('a background tap before the subscription reaches the listener', async () => {
-  const subscribe = listenForTaps();
+  const subscribe = listenForTaps(storage);
   await emitBackgroundEvent(createEvent());
   subscribe(listener);
   expect(listener.mock.calls).toEqual([['mei']]);
@@ -47,34 +50,45 @@ test('a background tap before the subscription reaches the listener', async () =
 
 test('the notification that launched the app reaches the listener', async () => {
   setInitialNotification();
-  listenForTaps()(listener);
+  listenForTaps(storage)(listener);
   await flushPromises();
   expect(listener.mock.calls).toEqual([['mei']]);
 });
 
+test('a launch notification that Android reports again after a restart is not a tap', async () => {
+  setInitialNotification();
+  listenForTaps(storage)(jest.fn());
+  await flushPromises();
+
+  listenForTaps(storage)(listener);
+  await flushPromises();
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
 test('a tap reported as an event and as the initial notification counts once', async () => {
   setInitialNotification();
-  listenForTaps()(listener);
+  listenForTaps(storage)(listener);
   await emitBackgroundEvent(createEvent());
   await flushPromises();
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
 test('a later notification with the same id is a new tap', () => {
-  listenForTaps()(listener);
+  listenForTaps(storage)(listener);
   emitForegroundEvent(createEvent(EventType.PRESS, createNotification(1)));
   emitForegroundEvent(createEvent(EventType.PRESS, createNotification(2)));
   expect(listener).toHaveBeenCalledTimes(2);
 });
 
 test('a delivery is not a tap', () => {
-  listenForTaps()(listener);
+  listenForTaps(storage)(listener);
   emitForegroundEvent(createEvent(EventType.DELIVERED));
   expect(listener).not.toHaveBeenCalled();
 });
 
 test('an unsubscribed listener receives no tap', () => {
-  const unsubscribe = listenForTaps()(listener);
+  const unsubscribe = listenForTaps(storage)(listener);
   unsubscribe();
   emitForegroundEvent(createEvent());
   expect(listener).not.toHaveBeenCalled();
