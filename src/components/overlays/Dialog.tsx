@@ -26,11 +26,7 @@ export function Dialog({ isOpen, title, message, onClose, children }: DialogProp
       {isOpen && (
         <KeyboardAvoidingView behavior="padding" style={styles.container}>
           <View style={[styles.dialog, { marginTop: top, marginBottom: bottom }]}>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              style={styles.scrollView}
-              contentContainerStyle={styles.content}
-            >
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               <OverlayTitle title={title} />
               {message ? <Text color="textSecondary">{message}</Text> : null}
               <View style={styles.actions}>{children}</View>
@@ -58,8 +54,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  // With the default `flexGrow` of 1, Yoga stretches the dialog to the height of the window.
-  scrollView: { flexGrow: 0 },
   content: { gap: spacing.sm, padding: spacing.xl },
   actions: { gap: spacing.sm, marginTop: spacing.md },
 }));
