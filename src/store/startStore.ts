@@ -2,7 +2,7 @@ import { trackUnexportedChanges } from './backup/trackUnexportedChanges';
 import { startNotificationSync } from './notifications/startNotificationSync';
 import { startPersistence } from './persistence/startPersistence';
 import type { Store } from './store';
-import { watchSearchIndex } from './watchSearchIndex';
+import { watchPeopleIndexes } from './watchPeopleIndexes';
 import { watchToday } from './watchToday';
 
 /** Loads the data and starts every background subscription. Returns a function that stops them. */
@@ -12,7 +12,7 @@ export function startStore(store: Store): () => void {
     startPersistence(store),
     trackUnexportedChanges(store),
     startNotificationSync(store),
-    watchSearchIndex(store),
+    watchPeopleIndexes(store),
   ];
   return () => stopFunctions.forEach((stop) => stop());
 }

@@ -35,7 +35,10 @@ async function countChanges(
   runner: TaskRunner,
 ): Promise<ChangeCounts> {
   const beforeById = new Map<string, object>();
-  for (const record of before) beforeById.set(record.id, record);
+  for (const record of before) {
+    beforeById.set(record.id, record);
+    if (runner.isYieldDue()) await runner.yieldNow();
+  }
 
   let addedCount = 0;
   let updatedCount = 0;

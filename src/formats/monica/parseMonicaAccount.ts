@@ -31,6 +31,8 @@ interface Collection {
 
 const SUPPORTED_VERSION_PATTERN = /^1\.0/;
 const MAX_NESTING_DEPTH = 64;
+/** Small enough to parse within one time slice on an engine without a JIT compiler. */
+const PARSE_BYTE_COUNT = 4 * 1024;
 const USED_COLLECTION_TYPES = ['user', 'contact', 'relationship', 'activity', 'photo'];
 const PATHS = [
   '$.format',
@@ -65,13 +67,16 @@ export async function parseMonicaAccount(
   };
 
   for (let text = await source.read(); text !== null; text = await source.read()) {
-    try {
-      parser.write(text);
-    } catch (error) {
-      // The parser's own message can quote the file, which may hold a two-factor key.
-      throw error instanceof ContactFileError ? error : createDamagedFileError(header);
+    const bytes = new TextEncoder().encode(text);
+    for (let offset = 0; offset < bytes.length; offset += PARSE_BYTE_COUNT) {
+      try {
+        parser.write(bytes.subarray(offset, offset + PARSE_BYTE_COUNT));
+      } catch (error) {
+        // The parser's own message can quote the file, which may hold a two-factor key.
+        throw error instanceof ContactFileError ? error : createDamagedFileError(header);
+      }
+      if (runner.isYieldDue()) await runner.yieldNow(source.getProgress() * READ_PROGRESS_SHARE);
     }
-    if (runner.isYieldDue()) await runner.yieldNow(source.getProgress() * READ_PROGRESS_SHARE);
   }
   if (!parser.isEnded) throw createDamagedFileError(header);
   if (!isMonicaHeader(header)) throw new ContactFileError(UNSUPPORTED_FILE_MESSAGE);

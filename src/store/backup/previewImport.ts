@@ -16,8 +16,12 @@ export async function previewImport(
   const runner = createTaskRunner(options);
   await runner.yieldNow();
   const local = toAppRecords(store.state.data);
-  const countChanges = (mode: ImportMode): Promise<RecordChanges> =>
-    countRecordChanges(local, getImportedRecords(local, backup.records, mode), runner);
+
+  async function countChanges(mode: ImportMode): Promise<RecordChanges> {
+    await runner.yieldNow();
+    return countRecordChanges(local, getImportedRecords(local, backup.records, mode), runner);
+  }
+
   const preview = { merge: await countChanges('merge'), replace: await countChanges('replace') };
   await runner.yieldNow();
   return preview;

@@ -19,7 +19,7 @@ export async function preparePeopleIndexes(
 }
 
 /** Rebuilds the indexes in the background whenever people change. Returns a stop function. */
-export function watchSearchIndex({ state }: Store): () => void {
+export function watchPeopleIndexes({ state }: Store): () => void {
   let indexedPeople = state.data.people;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let controller = new AbortController();
