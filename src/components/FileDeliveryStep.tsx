@@ -3,7 +3,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FolderDown from 'lucide-react-native/icons/folder-down';
 import Share from 'lucide-react-native/icons/share';
 import { type ComponentProps, type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../theme/metrics';
+import { useIsNarrowLayout } from '../theme/useIsNarrowLayout';
 import { BottomBar } from './BottomBar';
 import { Button } from './Button';
 import { ScrollContent } from './ScrollContent';
@@ -37,6 +40,7 @@ export function FileDeliveryStep({
 }: FileDeliveryStepProps): ReactElement {
   const [outcome, setOutcome] = useState<Outcome | null>(null);
   const [isBusy, setIsBusy] = useState(false);
+  const isNarrow = useIsNarrowLayout();
   const status = outcome ? describeOutcome(outcome, noun, savedMessage) : readyStatus;
   useAnnouncement(status.title);
 
@@ -62,27 +66,34 @@ export function FileDeliveryStep({
   }
 
   const isDelivered = outcome === 'saved' || outcome === 'shared';
+  const isSideBySide = isDelivered && !isNarrow;
   return (
     <>
       <ScrollContent>
-        <StatusView {...status} />
-        {children}
+        <View style={styles.body}>
+          <StatusView {...status} />
+          <View style={styles.details}>{children}</View>
+        </View>
       </ScrollContent>
       <BottomBar>
-        <Button
-          title="Save to…"
-          icon={FolderDown}
-          variant={isDelivered ? 'secondary' : 'primary'}
-          isDisabled={isBusy}
-          onPress={saveFile}
-        />
-        <Button
-          title="Share"
-          icon={Share}
-          variant="secondary"
-          isDisabled={isBusy}
-          onPress={shareFile}
-        />
+        <View style={[styles.actions, isSideBySide && styles.row]}>
+          <Button
+            title="Save to…"
+            icon={FolderDown}
+            variant={isDelivered ? 'secondary' : 'primary'}
+            isDisabled={isBusy}
+            style={isSideBySide && styles.buttonInRow}
+            onPress={() => void saveFile()}
+          />
+          <Button
+            title="Share"
+            icon={Share}
+            variant="secondary"
+            isDisabled={isBusy}
+            style={isSideBySide && styles.buttonInRow}
+            onPress={() => void shareFile()}
+          />
+        </View>
         {isDelivered && <Button title="Done" isDisabled={isBusy} onPress={onDone} />}
       </BottomBar>
     </>
@@ -120,3 +131,11 @@ function describeOutcome(outcome: Outcome, noun: string, savedMessage: string): 
       };
   }
 }
+
+const styles = StyleSheet.create({
+  body: { marginVertical: 'auto', paddingBottom: spacing.xl },
+  details: { gap: spacing.md },
+  actions: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
+  buttonInRow: { flex: 1 },
+});

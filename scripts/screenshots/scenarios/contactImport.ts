@@ -112,7 +112,7 @@ export const SCENARIOS: Scenario[] = [
     name: 'contact-import-interval',
     async run(page) {
       await previewDevice(page);
-      await tap(page, /^Stay in touch/);
+      await tap(page, /^Keep in touch/);
     },
   },
   { name: 'contact-import-refused', run: (page) => openFile(page, 'scan.pdf', '%PDF-1.7\0\0\0') },

@@ -6,9 +6,19 @@ import type { Scenario } from '../scenario';
 const LARGE_TEXT = { width: 320, fontScale: 2 };
 /** Playwright scrolls the page to reach a control in a sheet that is still sliding in. */
 const SHEET_OPENING_MS = 600;
+const LONG_CITY_NAME =
+  'Saint-Remy-en-Bouzemont-Saint-Genest-et-Isson, by the old mill on the Lac du Der';
 
 async function openLyon(page: Page): Promise<void> {
   await tap(page, 'Places', /^France,/, /^Lyon,/);
+}
+
+async function renameLyon(page: Page, city: string): Promise<void> {
+  await openLyon(page);
+  await tap(page, 'Rename');
+  await page.waitForTimeout(SHEET_OPENING_MS);
+  await fillField(page, 'City', city);
+  await tap(page, 'Rename for everyone');
 }
 
 export const SCENARIOS: Scenario[] = [
@@ -21,6 +31,22 @@ export const SCENARIOS: Scenario[] = [
   { name: 'locations-country', run: (page) => tap(page, 'Places', /^France,/) },
   { name: 'locations-city', run: openLyon },
   { name: 'locations-city-large-text', ...LARGE_TEXT, run: openLyon },
+  { name: 'locations-city-long-name', run: (page) => renameLyon(page, LONG_CITY_NAME) },
+  { name: 'locations-city-arabic', run: (page) => renameLyon(page, 'عمّان') },
+  {
+    name: 'locations-country-long-name',
+    async run(page) {
+      await renameLyon(page, LONG_CITY_NAME);
+      await tap(page, 'Back');
+    },
+  },
+  {
+    name: 'locations-trip-long-name',
+    async run(page) {
+      await renameLyon(page, LONG_CITY_NAME);
+      await tap(page, 'Back', 'Back');
+    },
+  },
   {
     name: 'locations-rename',
     async run(page) {

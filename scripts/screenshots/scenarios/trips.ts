@@ -33,6 +33,8 @@ export const SCENARIOS: Scenario[] = [
   },
   { name: 'trip-ambiguous-city', run: (page) => saveTrip(page, 'Springfield', 'USA') },
   { name: 'trip-unknown-village', run: (page) => saveTrip(page, 'Saint-Véran', 'France') },
+  { name: 'trip-arabic', run: (page) => saveTrip(page, 'عمّان', 'الأردن') },
+  { name: 'trip-japanese', run: (page) => saveTrip(page, '京都', '日本') },
   {
     name: 'trip-list',
     async run(page) {
@@ -49,6 +51,11 @@ export const SCENARIOS: Scenario[] = [
   },
   { name: 'trip-editor-suggestions', run: (page) => enterDestination(page, 'Li') },
   { name: 'trip-editor-ambiguous-city', run: (page) => enterDestination(page, 'Portland', 'USA') },
+  {
+    name: 'trip-editor-large-text',
+    ...LARGE_TEXT,
+    run: (page) => enterDestination(page, 'Lyon', 'France'),
+  },
   { name: 'trip-editor-errors', run: (page) => tap(page, 'Places', 'Plan a trip', 'Save') },
   {
     name: 'trip-editor-filled',

@@ -1,18 +1,17 @@
 import Archive from 'lucide-react-native/icons/archive';
 import { type ReactElement, useState } from 'react';
 
-import { ProgressView } from '../../components/ProgressView';
+import { type Failure, FailureStep } from '../../components/FailureStep';
+import { ProgressStep } from '../../components/ProgressStep';
 import { Screen } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
 import { TopBar } from '../../components/TopBar';
+import { useCancellableTask } from '../../components/useCancellableTask';
 import { TaskCancelledError } from '../../domain/tasks/taskRunner';
 import { exportBackup, type ExportedBackup } from '../../store/backup/exportBackup';
 import { useStore } from '../../store/storeContext';
-import { describeExportFailure, type Failure } from './describeFailure';
+import { describeExportFailure } from './describeFailure';
 import { ExportIntroStep } from './ExportIntroStep';
 import { ExportReadyStep } from './ExportReadyStep';
-import { FailureStep } from './FailureStep';
-import { useCancellableTask } from './useCancellableTask';
 
 type ExportStep =
   | { name: 'intro' }
@@ -41,15 +40,13 @@ export function BackupExportFlow({ onClose }: { onClose: () => void }): ReactEle
       <TopBar onBack={onClose} title={step.name === 'intro' ? undefined : 'Export backup'} />
       {step.name === 'intro' && <ExportIntroStep onStart={() => void createBackup()} />}
       {step.name === 'exporting' && (
-        <ScrollContent>
-          <ProgressView
-            icon={Archive}
-            title="Creating your backup"
-            message="Keeper writes the file, then reads it back to check it."
-            fraction={fraction}
-            onCancel={cancelTask}
-          />
-        </ScrollContent>
+        <ProgressStep
+          icon={Archive}
+          title="Creating your backup"
+          message="Keeper writes the file, then checks it."
+          fraction={fraction}
+          onCancel={cancelTask}
+        />
       )}
       {step.name === 'ready' && <ExportReadyStep backup={step.backup} onDone={onClose} />}
       {step.name === 'failed' && (

@@ -2,12 +2,11 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import type { ReactElement } from 'react';
 
-import { ProgressView } from '../../components/ProgressView';
+import { FailureStep } from '../../components/FailureStep';
+import { ProgressStep } from '../../components/ProgressStep';
 import { Screen } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
 import { TopBar } from '../../components/TopBar';
 import type { ScreenProps } from '../routes';
-import { FailureStep } from './FailureStep';
 import { ImportDoneStep } from './ImportDoneStep';
 import { ImportIntroStep } from './ImportIntroStep';
 import { ImportPreviewStep } from './ImportPreviewStep';
@@ -28,15 +27,13 @@ export function BackupImportScreen({ navigation }: ScreenProps<'BackupImport'>):
         />
       )}
       {step.name === 'reading' && (
-        <ScrollContent>
-          <ProgressView
-            icon={FileSearch}
-            title="Checking the backup"
-            message="Nothing changes until you choose how to import it."
-            fraction={fraction}
-            onCancel={cancelTask}
-          />
-        </ScrollContent>
+        <ProgressStep
+          icon={FileSearch}
+          title="Checking the backup"
+          message="Nothing changes until you choose how to import it."
+          fraction={fraction}
+          onCancel={cancelTask}
+        />
       )}
       {step.name === 'preview' && (
         <ImportPreviewStep
@@ -47,15 +44,13 @@ export function BackupImportScreen({ navigation }: ScreenProps<'BackupImport'>):
         />
       )}
       {step.name === 'importing' && (
-        <ScrollContent>
-          <ProgressView
-            icon={ArchiveRestore}
-            title="Importing the backup"
-            message="Keep Keeper open until this finishes."
-            fraction={fraction}
-            onCancel={fraction < 1 ? cancelTask : undefined}
-          />
-        </ScrollContent>
+        <ProgressStep
+          icon={ArchiveRestore}
+          title="Importing the backup"
+          message="Leave the app open until this finishes."
+          fraction={fraction}
+          onCancel={fraction < 1 ? cancelTask : undefined}
+        />
       )}
       {step.name === 'done' && <ImportDoneStep contents={step.contents} onDone={goBack} />}
       {step.name === 'failed' && (

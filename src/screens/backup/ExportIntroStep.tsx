@@ -2,7 +2,7 @@ import Image from 'lucide-react-native/icons/image';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plane from 'lucide-react-native/icons/plane';
-import Shapes from 'lucide-react-native/icons/shapes';
+import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useMemo } from 'react';
 
@@ -23,10 +23,10 @@ export function ExportIntroStep({ onStart }: { onStart: () => void }): ReactElem
   const data = useAppData();
   const contents = useMemo(() => countBackupContents(toAppRecords(data)), [data]);
   const rows = [
-    { icon: Users, tint: 'orange', title: formatPersonCount(contents.personCount) },
+    { icon: UserRound, tint: 'orange', title: formatPersonCount(contents.personCount) },
     { icon: Image, tint: 'purple', title: formatCount(contents.photoCount, 'photo') },
     { icon: NotebookPen, tint: 'blue', title: formatCount(contents.momentCount, 'moment') },
-    { icon: Shapes, tint: 'green', title: formatCount(contents.circleCount, 'circle') },
+    { icon: Users, tint: 'green', title: formatCount(contents.circleCount, 'circle') },
     { icon: Plane, tint: 'teal', title: formatCount(contents.tripCount, 'trip') },
   ] as const;
 
@@ -35,7 +35,7 @@ export function ExportIntroStep({ onStart }: { onStart: () => void }): ReactElem
       <ScrollContent>
         <LargeTitle
           title="Export backup"
-          subtitle="One file with everything in Keeper, settings included. Use it to restore this phone or to move to a new one."
+          subtitle="Everything in one file, settings included, to restore this phone or move to a new one."
         />
         <ListGroup dividerInset={BADGE_DIVIDER_INSET}>
           {rows.map(({ title, ...badge }) => (

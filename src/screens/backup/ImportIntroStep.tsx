@@ -1,7 +1,7 @@
 import FileSearch from 'lucide-react-native/icons/file-search';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactElement } from 'react';
 
 import { BottomBar } from '../../components/BottomBar';
@@ -29,23 +29,23 @@ export function ImportIntroStep({ isPicking, onChooseFile }: ImportIntroStepProp
       <ScrollContent>
         <LargeTitle
           title="Import backup"
-          subtitle="Bring back a file that Keeper exported, on this phone or another one."
+          subtitle="Restore a file from this phone or another one."
         />
         <ListGroup dividerInset={BADGE_DIVIDER_INSET}>
           <ListRow
             title="Checked first"
-            subtitle="Keeper reads the whole file before it changes anything."
+            subtitle="A damaged file changes nothing"
             leading={<IconBadge icon={FileSearch} tint="teal" />}
           />
           <ListRow
             title="Merge or replace"
-            subtitle="You see what will be added, updated and removed."
+            subtitle="See the changes, then choose"
             leading={<IconBadge icon={ListChecks} tint="purple" />}
           />
           <ListRow
-            title="Easy to take back"
-            subtitle="What’s here now is saved first, under Snapshots."
-            leading={<IconBadge icon={RotateCcw} tint="green" />}
+            title="Easy to undo"
+            subtitle="A snapshot keeps what’s here now"
+            leading={<IconBadge icon={History} tint="green" />}
           />
         </ListGroup>
         <Text variant="secondary">

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
+import { FileCard } from '../../components/FileCard';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useLocale } from '../../components/localeContext';
@@ -11,12 +12,11 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
 import { SelectionMark } from '../../components/SelectionMark';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { countBackupContents } from '../../domain/backup/backupContents';
+import { countBackupContents, formatBackupContents } from '../../domain/backup/backupContents';
 import type { ImportMode } from '../../domain/backup/importMode';
 import type { ImportPreview } from '../../store/backup/previewImport';
 import type { StagedBackup } from '../../store/backup/stageBackup';
 import { useStoreState } from '../../store/storeContext';
-import { BackupFileCard } from './BackupFileCard';
 import { BackupWarnings } from './BackupWarnings';
 import { formatChanges, ImportChanges } from './ImportChanges';
 
@@ -51,9 +51,9 @@ export function ImportPreviewStep(props: ImportPreviewStepProps): ReactElement {
   return (
     <>
       <ScrollContent>
-        <BackupFileCard
+        <FileCard
           fileName={fileName}
-          contents={contents}
+          summary={formatBackupContents(contents)}
           detail={`Exported ${formatTimestamp(backup.exportedAt)}`}
         />
         <BackupWarnings warnings={backup.warnings} />
@@ -87,7 +87,7 @@ export function ImportPreviewStep(props: ImportPreviewStepProps): ReactElement {
       <ConfirmDialog
         isOpen={isConfirming}
         title="Replace all data?"
-        message={`${removals ? `This removes ${removals}. ` : ''}Keeper first saves what’s here now, so you can bring it back from Snapshots.`}
+        message={`${removals ? `This removes ${removals}. ` : ''}A snapshot keeps what’s here now, so you can go back.`}
         confirmTitle="Replace"
         isDestructive
         onClose={() => setIsConfirming(false)}

@@ -1,14 +1,10 @@
+import type { Failure } from '../../components/FailureStep';
 import {
   InsufficientStorageError,
   InvalidBackupError,
   NewerBackupError,
 } from '../../domain/backup/backupErrors';
 import { formatByteCount } from '../../domain/backup/formatByteCount';
-
-export interface Failure {
-  title: string;
-  message: string;
-}
 
 export function describeExportFailure(error: unknown): Failure {
   if (error instanceof InsufficientStorageError) return describeInsufficientStorage(error);
@@ -29,7 +25,7 @@ export function describeImportFailure(error: unknown): Failure {
   if (error instanceof NewerBackupError) {
     return {
       title: 'This backup needs a newer Keeper',
-      message: 'It was made by a later version. Update the app, then import it again.',
+      message: 'A later version made it. Update the app, then import it again.',
     };
   }
   return {

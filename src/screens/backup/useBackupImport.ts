@@ -1,5 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
+import type { Failure } from '../../components/FailureStep';
+import { useCancellableTask } from '../../components/useCancellableTask';
 import { type BackupContents, countBackupContents } from '../../domain/backup/backupContents';
 import type { ImportMode } from '../../domain/backup/importMode';
 import { toAppRecords } from '../../domain/data/appData';
@@ -13,8 +15,7 @@ import {
   type StagedBackup,
 } from '../../store/backup/stageBackup';
 import { useStore } from '../../store/storeContext';
-import { describeImportFailure, type Failure } from './describeFailure';
-import { useCancellableTask } from './useCancellableTask';
+import { describeImportFailure } from './describeFailure';
 
 type ImportStep =
   | { name: 'intro' | 'picking' | 'reading' | 'importing' }

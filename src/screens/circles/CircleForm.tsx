@@ -1,11 +1,10 @@
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import { Button } from '../../components/Button';
 import { FieldFrame } from '../../components/FieldFrame';
 import { IntervalPicker, type IntervalValue } from '../../components/IntervalPicker';
 import { useSheetCloseGuard } from '../../components/overlays/sheetContext';
+import { SheetFormActions } from '../../components/overlays/SheetFormActions';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { type Circle, createCircle, MAX_CIRCLE_NAME_LENGTH } from '../../domain/circles/circle';
@@ -49,12 +48,21 @@ export function CircleForm({ circle, onDone }: CircleFormProps): ReactElement {
   });
   useSheetCloseGuard(formState.isDirty);
 
-  const saveCircle = handleSubmit((values) => {
+  const submitForm = handleSubmit((values) => {
     const fields = { name: values.name, color: values.color, ...values.interval };
     if (circle) updateCircle(store, circle, fields);
     else addCircle(store, fields);
     onDone();
   });
+
+  function saveCircle(): void {
+    if (!formState.isSubmitting) void submitForm();
+  }
+
+  function removeCircle(customCircle: Circle): void {
+    deleteCircle(store, customCircle);
+    onDone();
+  }
 
   return (
     <>
@@ -63,7 +71,7 @@ export function CircleForm({ circle, onDone }: CircleFormProps): ReactElement {
         placeholder="Book club"
         value={name.value}
         onChangeText={name.onChange}
-        onSubmitEditing={() => saveCircle()}
+        onSubmitEditing={saveCircle}
         characterLimit={MAX_CIRCLE_NAME_LENGTH}
         enterKeyHint="done"
         error={formState.errors.name?.message}
@@ -82,22 +90,15 @@ export function CircleForm({ circle, onDone }: CircleFormProps): ReactElement {
       <Text variant="secondary">
         A person’s own interval comes first, then the shortest among their circles.
       </Text>
-      <Button title="Save" isDisabled={formState.isSubmitting} onPress={() => saveCircle()} />
+      <SheetFormActions
+        deleteLabel="Delete circle"
+        onSave={saveCircle}
+        onDelete={circle && !circle.builtIn ? () => removeCircle(circle) : undefined}
+      />
       {circle?.builtIn && (
         <Text variant="secondary" isCentered>
           Built-in circles can’t be deleted.
         </Text>
-      )}
-      {circle && !circle.builtIn && (
-        <Button
-          title="Delete circle"
-          icon={Trash}
-          variant="danger"
-          onPress={() => {
-            deleteCircle(store, circle);
-            onDone();
-          }}
-        />
       )}
     </>
   );

@@ -3,7 +3,6 @@ import { memo, type ReactElement } from 'react';
 
 import { AvatarStack } from '../../components/AvatarStack';
 import { IconBadge } from '../../components/IconBadge';
-import { AVATAR_DIVIDER_INSET, ListGroupItem } from '../../components/ListGroupItem';
 import { ListRow } from '../../components/ListRow';
 import type { Circle } from '../../domain/circles/circle';
 import { formatContactInterval } from '../../domain/formatting/durations';
@@ -15,8 +14,6 @@ import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 interface CircleRowProps {
   circle: Circle;
   members?: readonly Person[];
-  isFirst: boolean;
-  isLast: boolean;
   onPress: (circle: Circle) => void;
 }
 
@@ -24,20 +21,17 @@ export const CircleRow = memo(function CircleRow({
   circle,
   members = [],
   onPress,
-  ...position
 }: CircleRowProps): ReactElement {
   const isNarrow = useIsNarrowLayout();
   return (
-    <ListGroupItem dividerInset={AVATAR_DIVIDER_INSET} {...position}>
-      <ListRow
-        title={circle.name}
-        subtitle={describeCircle(circle, members.length)}
-        leading={<IconBadge icon={Users} tint={getTintNameForColor(circle.color)} size={44} />}
-        trailing={!isNarrow && <AvatarStack people={members} />}
-        hasChevron
-        onPress={() => onPress(circle)}
-      />
-    </ListGroupItem>
+    <ListRow
+      title={circle.name}
+      subtitle={describeCircle(circle, members.length)}
+      leading={<IconBadge icon={Users} tint={getTintNameForColor(circle.color)} size={44} />}
+      trailing={!isNarrow && <AvatarStack people={members} />}
+      hasChevron
+      onPress={() => onPress(circle)}
+    />
   );
 });
 

@@ -1,18 +1,16 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { LargeTitle } from '../../components/LargeTitle';
 import { Sheet } from '../../components/overlays/Sheet';
 import { Screen } from '../../components/Screen';
+import { createListSection, SectionedList } from '../../components/SectionedList';
 import { TopBar } from '../../components/TopBar';
 import type { Circle } from '../../domain/circles/circle';
 import { groupPeopleByCircleId } from '../../domain/circles/groupPeopleByCircleId';
 import { useStoreState } from '../../store/storeContext';
-import { spacing } from '../../theme/metrics';
 import type { ScreenProps } from '../routes';
 import { CircleForm } from './CircleForm';
 import { CircleRow } from './CircleRow';
@@ -23,28 +21,22 @@ export function CirclesScreen({ navigation }: ScreenProps<'Circles'>): ReactElem
   const membersByCircleId = useMemo(() => groupPeopleByCircleId(people), [people]);
   const [editedCircle, setEditedCircle] = useState<Circle | 'new' | null>(null);
   const closeEditor = (): void => setEditedCircle(null);
+  const renderCircle = (circle: Circle): ReactElement => (
+    <CircleRow
+      circle={circle}
+      members={membersByCircleId.get(circle.id)}
+      onPress={setEditedCircle}
+    />
+  );
 
   return (
     <Screen>
       <TopBar onBack={() => navigation.goBack()} />
-      <FlashList
-        data={circles}
-        keyExtractor={(circle) => circle.id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
-        ListHeaderComponentStyle={styles.header}
-        ListHeaderComponent={
+      <SectionedList
+        header={
           <LargeTitle title="Circles" subtitle="Each circle can have its own contact interval." />
         }
-        renderItem={({ item: circle, index }) => (
-          <CircleRow
-            circle={circle}
-            members={membersByCircleId.get(circle.id)}
-            isFirst={index === 0}
-            isLast={index === circles.length - 1}
-            onPress={setEditedCircle}
-          />
-        )}
+        sections={[createListSection(circles, renderCircle)]}
       />
       <BottomBar>
         <Button title="Add circle" icon={Plus} onPress={() => setEditedCircle('new')} />
@@ -59,8 +51,3 @@ export function CirclesScreen({ navigation }: ScreenProps<'Circles'>): ReactElem
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
-  header: { paddingBottom: spacing.lg },
-});

@@ -2,17 +2,17 @@ import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '../../components/Button';
-import { ProgressView } from '../../components/ProgressView';
+import { FailureStep } from '../../components/FailureStep';
+import { ProgressStep } from '../../components/ProgressStep';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { StatusView } from '../../components/StatusView';
 import { TopBar } from '../../components/TopBar';
+import { useCancellableTask } from '../../components/useCancellableTask';
 import { TaskCancelledError } from '../../domain/tasks/taskRunner';
 import { type ContactExport, exportContacts } from '../../store/contactExport/exportContacts';
 import type { ExportFormat } from '../../store/contactExport/exportFormats';
 import { useStore, useStoreState } from '../../store/storeContext';
-import { FailureStep } from '../backup/FailureStep';
-import { useCancellableTask } from '../backup/useCancellableTask';
 import type { ScreenProps } from '../routes';
 import { FileReadyStep } from './FileReadyStep';
 import { FORMAT_OPTIONS } from './formatOptions';
@@ -53,8 +53,8 @@ export function ContactExportScreen({ navigation }: ScreenProps<'ContactExport'>
         <ScrollContent>
           <StatusView
             icon={Users}
-            title="Nobody to export yet"
-            message="Once you have people in Keeper, you can take them to any other app from here."
+            title="No one to export yet"
+            message="Add people to Keeper first, then take them to any other app from here."
           >
             <Button title="Import contacts" onPress={() => navigation.replace('ContactImport')} />
           </StatusView>
@@ -75,14 +75,12 @@ export function ContactExportScreen({ navigation }: ScreenProps<'ContactExport'>
         />
       )}
       {step.name === 'exporting' && (
-        <ScrollContent>
-          <ProgressView
-            icon={FORMAT_OPTIONS[format].icon}
-            title="Creating your file"
-            fraction={fraction}
-            onCancel={cancelTask}
-          />
-        </ScrollContent>
+        <ProgressStep
+          icon={FORMAT_OPTIONS[format].icon}
+          title="Creating your file"
+          fraction={fraction}
+          onCancel={cancelTask}
+        />
       )}
       {step.name === 'ready' && (
         <FileReadyStep contactExport={step.contactExport} onDone={closeScreen} />

@@ -1,11 +1,9 @@
 import FileCheck from 'lucide-react-native/icons/file-check';
-import ImageOff from 'lucide-react-native/icons/image-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
+import { FileCard } from '../../components/FileCard';
 import { FileDeliveryStep } from '../../components/FileDeliveryStep';
-import { IconBadge } from '../../components/IconBadge';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { formatCount, formatPersonCount } from '../../domain/formatting/formatCount';
 import type { ContactExport } from '../../store/contactExport/exportContacts';
@@ -20,7 +18,7 @@ interface FileReadyStepProps {
 export function FileReadyStep({ contactExport, onDone }: FileReadyStepProps): ReactElement {
   const { fileSharing } = useStore().services;
   const { format, file, mimeType, missingPhotoCount } = contactExport;
-  const { icon, tint, nextStep } = FORMAT_OPTIONS[format];
+
   return (
     <FileDeliveryStep
       noun="file"
@@ -28,26 +26,20 @@ export function FileReadyStep({ contactExport, onDone }: FileReadyStepProps): Re
         icon: FileCheck,
         tint: 'green',
         title: 'Your file is ready',
-        message: nextStep,
+        message: FORMAT_OPTIONS[format].nextStep,
       }}
       onSave={() => fileSharing.saveFile(file, mimeType)}
       onShare={() => fileSharing.shareFile(file, mimeType)}
       onDone={onDone}
     >
+      <FileCard fileName={file.name} summary={formatContents(contactExport)} />
       {missingPhotoCount > 0 && (
         <Notice
-          icon={ImageOff}
-          title={`${formatCount(missingPhotoCount, 'photo')} could not be read`}
+          icon={TriangleAlert}
+          title={`${formatCount(missingPhotoCount, 'photo is', 'photos are')} missing`}
           message="Everything else is in the file."
         />
       )}
-      <ListGroup>
-        <ListRow
-          title={file.name}
-          subtitle={formatContents(contactExport)}
-          leading={<IconBadge icon={icon} tint={tint} size={44} />}
-        />
-      </ListGroup>
     </FileDeliveryStep>
   );
 }

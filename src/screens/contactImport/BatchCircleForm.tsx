@@ -54,7 +54,7 @@ export function BatchCircleForm({
       </ChipGroup>
       <TextField
         label="New circle"
-        placeholder="Such as University"
+        placeholder="University"
         value={newName}
         onChangeText={setNewName}
         characterLimit={MAX_CIRCLE_NAME_LENGTH}

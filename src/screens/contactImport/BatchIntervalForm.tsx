@@ -22,7 +22,7 @@ export function BatchIntervalForm({ savedInterval, onSave }: BatchIntervalFormPr
 
   return (
     <>
-      <Text color="textSecondary">
+      <Text variant="secondary">
         How often Keeper suggests reaching out to the new people. Their birthdays show either way.
       </Text>
       <IntervalPicker

@@ -49,7 +49,7 @@ export function BatchOptions({
         <SettingsLinkRow
           icon={Bell}
           tint="yellow"
-          title="Stay in touch"
+          title="Keep in touch"
           subtitle={describeInterval(batch.interval)}
           onPress={() => setOpenSheet('interval')}
         />
@@ -70,7 +70,7 @@ export function BatchOptions({
           onSave={(circleName) => saveFields({ circleName })}
         />
       </Sheet>
-      <Sheet isOpen={openSheet === 'interval'} title="Stay in touch" onClose={closeSheet}>
+      <Sheet isOpen={openSheet === 'interval'} title="Keep in touch" onClose={closeSheet}>
         <BatchIntervalForm
           savedInterval={batch.interval}
           onSave={(interval) => saveFields({ interval })}

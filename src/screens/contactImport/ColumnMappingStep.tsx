@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Info from 'lucide-react-native/icons/info';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,10 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { LargeTitle } from '../../components/LargeTitle';
-import { ListGroupItem } from '../../components/ListGroupItem';
 import { Notice } from '../../components/Notice';
+import { createListSection, SectionedList } from '../../components/SectionedList';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { useScreenContentStyle } from '../../components/useScreenContentStyle';
 import type { CsvColumn, CsvMapping } from '../../domain/contactImport/csvColumn';
 import { spacing } from '../../theme/metrics';
 import { ColumnFieldSheet } from './ColumnFieldSheet';
@@ -30,24 +28,21 @@ export function ColumnMappingStep(props: ColumnMappingStepProps): ReactElement {
   const [editedColumn, setEditedColumn] = useState<CsvColumn | null>(null);
   // An export from an address book has dozens of blank columns.
   const filledColumns = columns.filter(({ sampleValues }) => sampleValues.length > 0);
+  const renderColumn = (column: CsvColumn): ReactElement => (
+    <ColumnRow column={column} onPress={() => setEditedColumn(column)} />
+  );
   useAnnouncement(message);
 
   return (
-    <StepFrame onBack={onBack}>
-      <FlashList
-        data={filledColumns}
-        contentContainerStyle={useScreenContentStyle()}
-        ListHeaderComponent={
+    <StepFrame title={null} onBack={onBack}>
+      <SectionedList
+        header={
           <View style={styles.header}>
             <LargeTitle title="Columns" subtitle="Tap a column to change what it’s imported as." />
             {message ? <Notice icon={Info} message={message} /> : null}
           </View>
         }
-        renderItem={({ item, index }) => (
-          <ListGroupItem isFirst={index === 0} isLast={index === filledColumns.length - 1}>
-            <ColumnRow column={item} onPress={() => setEditedColumn(item)} />
-          </ListGroupItem>
-        )}
+        sections={[createListSection(filledColumns, renderColumn, { dividerInset: spacing.lg })]}
       />
       <BottomBar>
         <Button title="Continue" onPress={() => onApply(columns.map(({ field }) => field))} />
@@ -66,4 +61,4 @@ export function ColumnMappingStep(props: ColumnMappingStepProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: spacing.lg, paddingBottom: spacing.lg } });
+const styles = StyleSheet.create({ header: { gap: spacing.lg } });

@@ -1,10 +1,9 @@
 import BookUser from 'lucide-react-native/icons/book-user';
 import type { ReactElement } from 'react';
 
-import { ProgressView } from '../../components/ProgressView';
+import { FailureStep } from '../../components/FailureStep';
+import { ProgressStep } from '../../components/ProgressStep';
 import { Screen } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
-import { FailureStep } from '../backup/FailureStep';
 import type { ScreenProps } from '../routes';
 import { AccessDeniedStep } from './AccessDeniedStep';
 import { ColumnMappingStep } from './ColumnMappingStep';
@@ -33,15 +32,13 @@ export function ContactImportScreen(_props: ScreenProps<'ContactImport'>): React
       case 'reading':
         return (
           <StepFrame onBack={restart}>
-            <ScrollContent>
-              <ProgressView
-                icon={BookUser}
-                title="Reading contacts"
-                message="You choose who to add in the next step."
-                fraction={flow.fraction}
-                onCancel={restart}
-              />
-            </ScrollContent>
+            <ProgressStep
+              icon={BookUser}
+              title="Reading contacts"
+              message="You choose who to add in the next step."
+              fraction={flow.fraction}
+              onCancel={restart}
+            />
           </StepFrame>
         );
       case 'accessDenied':

@@ -31,7 +31,7 @@ export function DateOrderStep({ question, onBack, onAnswer }: DateOrderStepProps
           icon={CalendarDays}
           tint="blue"
           title={title}
-          message={`The dates under “${header}” can be read both ways. Your answer applies to the whole column.`}
+          message={`It can be read both ways. Your answer applies to every date under “${header}”.`}
         >
           <ListGroup>
             {DATE_ORDERS.map(({ order, label }) => (

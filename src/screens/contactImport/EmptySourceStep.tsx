@@ -9,7 +9,7 @@ import type { ImportReviewProps } from './ImportReview';
 import { IssueList } from './IssueList';
 import { StepFrame } from './StepFrame';
 
-const TITLE = 'Nobody to import';
+const TITLE = 'No one to import';
 
 export function EmptySourceStep(props: ImportReviewProps): ReactElement {
   const { source, preview, onBack, onShareMore } = props;

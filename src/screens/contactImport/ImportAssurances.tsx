@@ -10,7 +10,7 @@ import { spacing } from '../../theme/metrics';
 
 const ASSURANCES = [
   { icon: ListChecks, text: 'You choose who comes in, and can undo it.' },
-  { icon: CopyCheck, text: 'Importing again keeps your edits, and adds nobody twice.' },
+  { icon: CopyCheck, text: 'Importing again keeps your edits, and adds no one twice.' },
   { icon: Lock, text: 'Keeper only reads your contacts. Nothing leaves this phone.' },
 ];
 

@@ -1,9 +1,11 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactElement, useState } from 'react';
 
+import { FailureStep } from '../../components/FailureStep';
 import { DiscardChangesDialog } from '../../components/overlays/DiscardChangesDialog';
-import { ProgressView } from '../../components/ProgressView';
-import { ScrollContent } from '../../components/ScrollContent';
+import { ProgressStep } from '../../components/ProgressStep';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { useCancellableTask } from '../../components/useCancellableTask';
 import type { CsvMapping } from '../../domain/contactImport/csvColumn';
 import { DEFAULT_IMPORT_BATCH } from '../../domain/contactMatching/importBatch';
 import { formatPersonCount } from '../../domain/formatting/formatCount';
@@ -11,8 +13,6 @@ import { TaskCancelledError } from '../../domain/tasks/taskRunner';
 import { importContacts, type ImportSummary } from '../../store/contactImport/importContacts';
 import { type ImportPreview, listPreviewIssues } from '../../store/contactImport/importPreview';
 import { useStore } from '../../store/storeContext';
-import { FailureStep } from '../backup/FailureStep';
-import { useCancellableTask } from '../backup/useCancellableTask';
 import { BatchOptions } from './BatchOptions';
 import { ColumnMappingStep } from './ColumnMappingStep';
 import type { ImportSource } from './importStep';
@@ -45,6 +45,9 @@ export function ImportReview(props: ImportReviewProps): ReactElement {
   const [summary, setSummary] = useState<ImportSummary | null>(null);
   const [isConfirmingBack, setIsConfirmingBack] = useState(false);
   const { fraction, startTask, cancelTask } = useCancellableTask();
+  const listTitle = `${formatPersonCount(preview.entries.length)} found`;
+  useAnnouncement(listTitle);
+
   const showList = (): void => setStep('list');
   const listSelectedEntries = (): ImportPreview['entries'] =>
     preview.entries.filter(({ id }) => selection.selectedIds.has(id));
@@ -93,21 +96,19 @@ export function ImportReview(props: ImportReviewProps): ReactElement {
   if (step === 'importing') {
     return (
       <StepFrame onBack={cancelTask}>
-        <ScrollContent>
-          <ProgressView
-            icon={UserPlus}
-            title={`Importing ${formatPersonCount(selection.selectedIds.size)}`}
-            message="Keep Keeper open until this finishes."
-            fraction={fraction}
-            onCancel={fraction < 1 ? cancelTask : undefined}
-          />
-        </ScrollContent>
+        <ProgressStep
+          icon={UserPlus}
+          title={`Importing ${formatPersonCount(selection.selectedIds.size)}`}
+          message="Leave the app open until this finishes."
+          fraction={fraction}
+          onCancel={fraction < 1 ? cancelTask : undefined}
+        />
       </StepFrame>
     );
   }
   return (
     <StepFrame
-      title="Import"
+      title={listTitle}
       onBack={selection.hasToggledEntry ? () => setIsConfirmingBack(true) : onBack}
     >
       <PreviewList entries={preview.entries} selection={selection} onImport={startImport}>

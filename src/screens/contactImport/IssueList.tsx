@@ -1,12 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ListGroupItem } from '../../components/ListGroupItem';
 import { ListRow } from '../../components/ListRow';
 import { ScrollContent } from '../../components/ScrollContent';
-import { SectionHeader } from '../../components/SectionHeader';
-import { useScreenContentStyle } from '../../components/useScreenContentStyle';
+import { createListSection, SectionedList } from '../../components/SectionedList';
 import type { ImportIssue } from '../../domain/contactImport/importedContact';
 import { spacing } from '../../theme/metrics';
 
@@ -17,25 +14,25 @@ interface IssueListProps {
 }
 
 export function IssueList({ issues, children }: IssueListProps): ReactElement {
-  const contentStyle = useScreenContentStyle();
-  if (issues.length === 0) return <ScrollContent>{children}</ScrollContent>;
+  if (issues.length === 0) {
+    return (
+      <ScrollContent>
+        <View style={styles.centered}>{children}</View>
+      </ScrollContent>
+    );
+  }
+
+  const section = createListSection(
+    issues,
+    ({ subject, reason }) => <ListRow title={subject} subtitle={reason} />,
+    { title: 'Left out or changed', dividerInset: spacing.lg },
+  );
   return (
-    <FlashList
-      data={issues}
-      contentContainerStyle={contentStyle}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {children}
-          <SectionHeader title="Left out or changed" />
-        </View>
-      }
-      renderItem={({ item: { subject, reason }, index }) => (
-        <ListGroupItem isFirst={index === 0} isLast={index === issues.length - 1}>
-          <ListRow title={subject} subtitle={reason} />
-        </ListGroupItem>
-      )}
-    />
+    <SectionedList header={<View style={styles.header}>{children}</View>} sections={[section]} />
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: spacing.lg } });
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+  centered: { gap: spacing.md, marginVertical: 'auto' },
+});

@@ -1,12 +1,10 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactElement, useMemo } from 'react';
-import { View } from 'react-native';
 
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
-import { useAnnouncement } from '../../components/useAnnouncement';
 import type { ImportEntry } from '../../domain/contactMatching/importEntry';
-import { formatCount, formatPersonCount } from '../../domain/formatting/formatCount';
+import { formatCount } from '../../domain/formatting/formatCount';
 import type { ImportSource } from './importStep';
 
 interface PreviewIntroProps {
@@ -17,17 +15,11 @@ interface PreviewIntroProps {
 
 export function PreviewIntro({ source, entries, onShareMore }: PreviewIntroProps): ReactElement {
   const matchCount = useMemo(() => entries.filter(({ match }) => match).length, [entries]);
-  const title = `${formatPersonCount(entries.length)} found`;
   const matchText = ` · ${formatCount(matchCount, 'is', 'are')} already in Keeper`;
-  useAnnouncement(title);
   return (
     <>
-      <View>
-        <Text variant="title" role="heading">
-          {title}
-        </Text>
-        <Text variant="secondary">{`From ${source.title}${matchCount > 0 ? matchText : ''}`}</Text>
-      </View>
+      <Text variant="secondary">{`From ${source.title}${matchCount > 0 ? matchText : ''}`}</Text>
+
       {source.isAccessLimited && (
         <Notice
           icon={Lock}

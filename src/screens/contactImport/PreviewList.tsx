@@ -83,7 +83,7 @@ export function PreviewList({
           title={
             selectedIds.size > 0
               ? `Import ${formatPersonCount(selectedIds.size)}`
-              : 'Nobody selected'
+              : 'No one selected'
           }
           isDisabled={selectedIds.size === 0}
           onPress={onImport}

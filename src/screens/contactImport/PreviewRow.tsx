@@ -65,7 +65,7 @@ function describeStatus(entry: ImportEntry, data: AppData): string | null {
   }
   if (possibleMatch) {
     const { key, person } = possibleMatch;
-    if (key === 'name') return 'New · namesake in Keeper';
+    if (key === 'name') return 'New · same name in Keeper';
     return `New · same ${key === 'email' ? 'email' : 'number'} as ${person.name}`;
   }
   return cards.length > 1 ? `Listed ${cards.length} times, added once` : null;

@@ -29,7 +29,7 @@ export function SourceStep({
   onChooseFile,
 }: SourceStepProps): ReactElement {
   return (
-    <StepFrame>
+    <StepFrame title={null}>
       <ScrollContent>
         <LargeTitle
           title="Import contacts"

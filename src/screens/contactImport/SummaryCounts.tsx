@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
-import Clock from 'lucide-react-native/icons/clock';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
 import ImageIcon from 'lucide-react-native/icons/image';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -16,7 +16,7 @@ const COUNT_ROWS = [
   {
     key: 'updatedCount',
     icon: UserPen,
-    tint: 'blue',
+    tint: 'orange',
     one: 'person has new details',
     many: 'people have new details',
   },
@@ -34,9 +34,9 @@ const COUNT_ROWS = [
     one: 'repeated contact combined',
     many: 'repeated contacts combined',
   },
-  { key: 'photoCount', icon: ImageIcon, tint: 'orange', one: 'photo', many: 'photos' },
-  { key: 'momentCount', icon: Clock, tint: 'teal', one: 'moment', many: 'moments' },
-  { key: 'circleCount', icon: Users, tint: 'purple', one: 'new circle', many: 'new circles' },
+  { key: 'photoCount', icon: ImageIcon, tint: 'purple', one: 'photo', many: 'photos' },
+  { key: 'momentCount', icon: NotebookPen, tint: 'blue', one: 'moment', many: 'moments' },
+  { key: 'circleCount', icon: Users, tint: 'green', one: 'new circle', many: 'new circles' },
 ] as const;
 
 export function SummaryCounts({ summary }: { summary: ImportSummary }): ReactElement | null {

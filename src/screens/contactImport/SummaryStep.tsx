@@ -89,7 +89,7 @@ export function SummaryStep({
         {hasPossibleDuplicates && (
           <Notice
             icon={Merge}
-            message="Some of them look like people you already have."
+            message="Some of them may already be in Keeper."
             action={{ title: 'Find duplicates', onPress: () => navigation.replace('Duplicates') }}
           />
         )}

@@ -1,7 +1,7 @@
+import type { Failure } from '../../components/FailureStep';
 import type { DateOrderQuestion } from '../../domain/contactImport/contactFileResult';
 import type { CsvColumn } from '../../domain/contactImport/csvColumn';
 import type { ImportPreview } from '../../store/contactImport/importPreview';
-import type { Failure } from '../backup/describeFailure';
 
 export interface ImportSource {
   /** The file's name, or a name for the address book. */

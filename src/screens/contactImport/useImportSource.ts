@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 
+import { useCancellableTask } from '../../components/useCancellableTask';
 import {
   formatFileTooLargeMessage,
   MAX_CONTACT_FILE_BYTE_COUNT,
@@ -10,7 +11,6 @@ import type { TaskOptions } from '../../domain/tasks/taskRunner';
 import { previewContactFile } from '../../store/contactImport/previewContactFile';
 import { previewDeviceContacts } from '../../store/contactImport/previewDeviceContacts';
 import { useStore } from '../../store/storeContext';
-import { useCancellableTask } from '../backup/useCancellableTask';
 import type { ImportStep } from './importStep';
 import { usePickedFile } from './usePickedFile';
 

@@ -40,7 +40,7 @@ export const DuplicatePairCard = memo(function DuplicatePairCard({
 });
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, marginTop: spacing.md },
+  card: { gap: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   reason: { flex: 1 },
 });

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { type ReactElement, useCallback } from 'react';
@@ -7,9 +6,9 @@ import { LargeTitle } from '../../components/LargeTitle';
 import { ProgressView } from '../../components/ProgressView';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { createListSection, SectionedList } from '../../components/SectionedList';
 import { StatusView } from '../../components/StatusView';
 import { TopBar } from '../../components/TopBar';
-import { useScreenContentStyle } from '../../components/useScreenContentStyle';
 import type { DuplicatePair } from '../../domain/duplicates/findDuplicates';
 import { formatCount } from '../../domain/formatting/formatCount';
 import type { ScreenProps } from '../routes';
@@ -20,7 +19,6 @@ const TITLE = 'Duplicates';
 
 export function DuplicatesScreen({ navigation }: ScreenProps<'Duplicates'>): ReactElement {
   const { pairs, fraction } = useDuplicatePairs();
-  const contentStyle = useScreenContentStyle();
   const goBack = (): void => navigation.goBack();
   const openPair = useCallback(
     ({ first, second }: DuplicatePair) =>
@@ -32,18 +30,20 @@ export function DuplicatesScreen({ navigation }: ScreenProps<'Duplicates'>): Rea
     <Screen>
       <TopBar onBack={goBack} />
       {pairs?.length ? (
-        <FlashList
-          data={pairs}
-          keyExtractor={({ second }) => second.id}
-          contentContainerStyle={contentStyle}
-          maintainVisibleContentPosition={{ disabled: true }}
-          ListHeaderComponent={
+        <SectionedList
+          header={
             <LargeTitle
               title={TITLE}
               subtitle={`${formatCount(pairs.length, 'pair')} to compare and merge`}
             />
           }
-          renderItem={({ item }) => <DuplicatePairCard pair={item} onPress={openPair} />}
+          sections={[
+            createListSection(
+              pairs,
+              (pair) => <DuplicatePairCard pair={pair} onPress={openPair} />,
+              { layout: 'cards' },
+            ),
+          ]}
         />
       ) : (
         <ScrollContent>

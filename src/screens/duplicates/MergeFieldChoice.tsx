@@ -24,7 +24,7 @@ const FIELD_LABELS: Record<MergeField, string> = {
   birthday: 'Birthday',
   location: 'Lives in',
   timeZone: 'Time zone',
-  interval: 'Stay in touch',
+  interval: 'Keep in touch',
   status: 'Status',
   howMet: 'How we met',
   notes: 'Notes',
@@ -45,10 +45,12 @@ export function MergeFieldChoice({
 }: MergeFieldChoiceProps): ReactElement {
   const locale = useLocale();
   const label = FIELD_LABELS[field];
+  const hasSameName = people.first.name === people.second.name;
 
   function renderOption(option: MergeChoice): ReactElement {
     const person = option === 'both' ? null : people[option];
-    const profileTitle = option === 'first' ? 'From the first profile' : 'From the second profile';
+    const profileTitle =
+      person && !hasSameName ? `From ${person.name}` : `From the ${option} profile`;
     const title = person ? (formatValue(field, person, locale) ?? profileTitle) : 'Keep both';
     const text = person && isTextField(field) ? person[field] : null;
     return (

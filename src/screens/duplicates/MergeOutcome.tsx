@@ -47,7 +47,7 @@ export function MergeOutcome({ plan }: { plan: MergePlan }): ReactElement {
       {overflows.length > 0 && (
         <Notice
           icon={Info}
-          message={`There’s more than one profile can hold of: ${overflows.map(({ label }) => label).join(', ')}. The rest is saved on the timeline.`}
+          message={`Too many for one profile: ${overflows.map(({ label }) => label).join(', ')}. The rest is saved on the timeline.`}
         />
       )}
     </Section>

@@ -1,10 +1,8 @@
 import UserX from 'lucide-react-native/icons/user-x';
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '../../components/Button';
+import { MissingRecordScreen } from '../../components/MissingRecordScreen';
 import { Screen } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
-import { StatusView } from '../../components/StatusView';
 import { TopBar } from '../../components/TopBar';
 import type { MergeChoices } from '../../domain/duplicates/mergeFields';
 import { mergePeople } from '../../store/actions/mergePeople';
@@ -17,7 +15,6 @@ export function MergePeopleScreen({ navigation, route }: ScreenProps<'MergePeopl
   const store = useStore();
   const people = useStoreState(({ data }) => data.people);
   const [first, second] = personIds.map((personId) => people.get(personId));
-  // The second person no longer exists while the screen closes.
   const [isMerged, setIsMerged] = useState(false);
   const goBack = (): void => navigation.goBack();
 
@@ -28,24 +25,22 @@ export function MergePeopleScreen({ navigation, route }: ScreenProps<'MergePeopl
     goBack();
   }
 
+  if (!first || !second) {
+    return (
+      <MissingRecordScreen
+        icon={UserX}
+        title="Nothing to merge"
+        message="One of these people is no longer in Keeper."
+        isClosing={isMerged}
+        onBack={goBack}
+      />
+    );
+  }
+
   return (
     <Screen>
       <TopBar onBack={goBack} />
-      {first && second ? (
-        <MergeForm first={first} second={second} onMerge={mergeAndClose} />
-      ) : (
-        !isMerged && (
-          <ScrollContent>
-            <StatusView
-              icon={UserX}
-              title="Nothing to merge"
-              message="One of these people is no longer in Keeper."
-            >
-              <Button title="Go back" onPress={goBack} />
-            </StatusView>
-          </ScrollContent>
-        )
-      )}
+      <MergeForm first={first} second={second} onMerge={mergeAndClose} />
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { LargeTitle } from '../../components/LargeTitle';
 import { Screen } from '../../components/Screen';
-import { SectionHeader } from '../../components/SectionHeader';
+import { createListSection, SectionedList } from '../../components/SectionedList';
 import { TopBar } from '../../components/TopBar';
 import { formatPersonCount } from '../../domain/formatting/formatCount';
 import { isNamedGroup, NO_LOCATION_KEY } from '../../domain/locations/groupPeopleByLocation';
@@ -19,7 +19,6 @@ import type { ScreenProps } from '../routes';
 import { AmbiguousCityCard } from './AmbiguousCityCard';
 import { CityFacts } from './CityFacts';
 import { EmptyLocationScreen } from './EmptyLocationScreen';
-import { GroupedList } from './GroupedList';
 import { joinLabels } from './locationLabels';
 import { RenameLocationButton } from './RenameLocationButton';
 import { ResidentRow } from './ResidentRow';
@@ -56,7 +55,7 @@ export function CityScreen({ navigation, route }: ScreenProps<'City'>): ReactEle
           <RenameLocationButton fieldLabel="City" name={group.name} onRename={applyName} />
         )}
       </TopBar>
-      <GroupedList
+      <SectionedList
         header={
           <View style={styles.header}>
             <LargeTitle
@@ -75,11 +74,13 @@ export function CityScreen({ navigation, route }: ScreenProps<'City'>): ReactEle
               />
             )}
             <CityFacts location={location} />
-            <SectionHeader title="People" />
           </View>
         }
-        items={people}
-        renderRow={(person) => <ResidentRow person={person} />}
+        sections={[
+          createListSection(people, (person) => <ResidentRow person={person} />, {
+            title: 'People',
+          }),
+        ]}
       />
       {isCity && !isHome && (
         <BottomBar>

@@ -2,13 +2,12 @@ import Building from 'lucide-react-native/icons/building-2';
 import House from 'lucide-react-native/icons/house';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { IconBadge } from '../../components/IconBadge';
 import { LargeTitle } from '../../components/LargeTitle';
 import { useLocale } from '../../components/localeContext';
 import { Screen } from '../../components/Screen';
-import { SectionHeader } from '../../components/SectionHeader';
+import { createListSection, SectionedList } from '../../components/SectionedList';
 import { TopBar } from '../../components/TopBar';
 import { formatPersonCount } from '../../domain/formatting/formatCount';
 import { type CityGroup, isNamedGroup } from '../../domain/locations/groupPeopleByLocation';
@@ -18,11 +17,9 @@ import { formatTimeDifference } from '../../domain/timeZones/formatTimeDifferenc
 import { resolveTimeZone } from '../../domain/timeZones/resolveTimeZone';
 import { renameCountry } from '../../store/actions/locations';
 import { useStore } from '../../store/storeContext';
-import { spacing } from '../../theme/metrics';
 import type { ScreenProps } from '../routes';
 import { CountryBadge } from './CountryBadge';
 import { EmptyLocationScreen } from './EmptyLocationScreen';
-import { GroupedList } from './GroupedList';
 import { formatHomeDistance, joinLabels } from './locationLabels';
 import { LocationRow } from './LocationRow';
 import { RenameLocationButton } from './RenameLocationButton';
@@ -45,6 +42,19 @@ export function CountryScreen({ navigation, route }: ScreenProps<'Country'>): Re
 
   const getDistanceKm = (city: CityGroup): number | null => getCityDistanceKm(home, city);
   const hasSortableCities = group.cities.filter(({ location }) => location.city).length > 1;
+  const cities = createListSection(
+    isSortedByDistance ? sortByDistance(group.cities, getDistanceKm) : group.cities,
+    (city) => (
+      <LocationRow
+        name={city.name}
+        detail={formatHomeDistance(getDistanceKm(city), distanceUnit) ?? ''}
+        leading={<CityBadge group={city} isHome={getDistanceKm(city) === 0} />}
+        people={city.people}
+        onPress={() => navigation.navigate('City', { countryKey: group.key, cityKey: city.key })}
+      />
+    ),
+    { title: 'Cities', action: hasSortableCities ? sortAction : undefined },
+  );
 
   return (
     <Screen>
@@ -60,32 +70,18 @@ export function CountryScreen({ navigation, route }: ScreenProps<'Country'>): Re
           />
         )}
       </TopBar>
-      <GroupedList
+      <SectionedList
         header={
-          <View style={styles.header}>
-            <LargeTitle
-              title={group.name}
-              subtitle={joinLabels(
-                formatPersonCount(group.personCount),
-                localTime && formatTimeDifference(localTime.differenceMinutes),
-              )}
-              trailing={group.country && <CountryBadge group={group} />}
-            />
-            <SectionHeader title="Cities" action={hasSortableCities ? sortAction : undefined} />
-          </View>
-        }
-        items={isSortedByDistance ? sortByDistance(group.cities, getDistanceKm) : group.cities}
-        renderRow={(city) => (
-          <LocationRow
-            name={city.name}
-            detail={formatHomeDistance(getDistanceKm(city), distanceUnit) ?? ''}
-            leading={<CityBadge group={city} isHome={getDistanceKm(city) === 0} />}
-            people={city.people}
-            onPress={() =>
-              navigation.navigate('City', { countryKey: group.key, cityKey: city.key })
-            }
+          <LargeTitle
+            title={group.name}
+            subtitle={joinLabels(
+              formatPersonCount(group.personCount),
+              localTime && formatTimeDifference(localTime.differenceMinutes),
+            )}
+            trailing={group.country && <CountryBadge group={group} />}
           />
-        )}
+        }
+        sections={[cities]}
       />
       {homeCitySheet}
     </Screen>
@@ -96,5 +92,3 @@ function CityBadge({ group, isHome }: { group: CityGroup; isHome: boolean }): Re
   if (!isNamedGroup(group)) return <IconBadge icon={MapPinOff} size={44} />;
   return <IconBadge icon={isHome ? House : Building} tint="teal" size={44} />;
 }
-
-const styles = StyleSheet.create({ header: { gap: spacing.lg } });

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import * as v from 'valibot';
 
-import { Button } from '../../components/Button';
 import { Sheet } from '../../components/overlays/Sheet';
 import { useSheetCloseGuard } from '../../components/overlays/sheetContext';
+import { SheetFormActions } from '../../components/overlays/SheetFormActions';
 import { Text } from '../../components/Text';
 import { resolveLocation } from '../../domain/locations/resolveLocation';
 import {
@@ -67,10 +67,11 @@ function HomeCityForm({ onDone }: { onDone: () => void }): ReactElement {
           setError(undefined);
         }}
       />
-      <Button title="Save" onPress={submitForm} />
-      {homeCity !== null && (
-        <Button title="Remove home city" variant="plain" onPress={() => saveHomeCity(null, null)} />
-      )}
+      <SheetFormActions
+        deleteLabel="Remove home city"
+        onSave={submitForm}
+        onDelete={homeCity === null ? undefined : () => saveHomeCity(null, null)}
+      />
     </>
   );
 }

@@ -6,10 +6,13 @@ import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { formatPersonCount } from '../../domain/formatting/formatCount';
 import type { Person } from '../../domain/people/person';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 
 /** From this length, a name needs the width of the third avatar to stay on one line. */
 const LONG_NAME_LENGTH = 13;
+/** From this length, a name wraps anyway, and gets the width of every avatar. */
+const WRAPPING_NAME_LENGTH = 24;
 
 interface LocationRowProps {
   name: string;
@@ -28,25 +31,35 @@ export function LocationRow({
   onPress,
 }: LocationRowProps): ReactElement {
   const isNarrow = useIsNarrowLayout();
-  const isLongName = name.length >= LONG_NAME_LENGTH;
+  const isLargeText = useIsLargeText();
+  const personCountText = formatPersonCount(people.length);
   return (
     <ListRow
       title={name}
       subtitle={detail}
-      label={[name, formatPersonCount(people.length), detail].filter(Boolean).join(', ')}
+      label={[name, personCountText, detail].filter(Boolean).join(', ')}
       leading={leading}
       trailing={
-        <>
-          {!isNarrow && <AvatarStack people={isLongName ? people.slice(0, 2) : people} />}
-          <Text variant="bodyStrong" style={styles.count}>
-            {people.length}
-          </Text>
-        </>
+        !isLargeText && (
+          <>
+            {!isNarrow && <AvatarStack people={people.slice(0, getAvatarCount(name))} />}
+            <Text variant="bodyStrong" style={styles.count}>
+              {people.length}
+            </Text>
+          </>
+        )
       }
-      hasChevron
+      hasChevron={!isLargeText}
       onPress={onPress}
-    />
+    >
+      {isLargeText && <Text variant="secondary">{personCountText}</Text>}
+    </ListRow>
   );
+}
+
+function getAvatarCount(name: string): number {
+  if (name.length >= WRAPPING_NAME_LENGTH) return 0;
+  return name.length >= LONG_NAME_LENGTH ? 2 : 3;
 }
 
 const styles = StyleSheet.create({

@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { useLocale } from '../../components/localeContext';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { SectionHeader } from '../../components/SectionHeader';
+import { createListSection, SectionedList } from '../../components/SectionedList';
 import { StatusView } from '../../components/StatusView';
 import { TabTitle } from '../../components/TabTitle';
 import {
@@ -19,7 +19,6 @@ import { getCountryDistanceKm, sortByDistance } from '../../domain/locations/hom
 import { spacing } from '../../theme/metrics';
 import { TripsOverview } from '../trips/TripsOverview';
 import { CountryBadge } from './CountryBadge';
-import { GroupedList } from './GroupedList';
 import {
   formatCityNames,
   formatHomeDistance,
@@ -60,6 +59,15 @@ export function LocationsScreen(): ReactElement {
     );
   }
 
+  const countries = createListSection(
+    isSortedByDistance ? sortByDistance(groups, getDistanceKm) : groups,
+    renderRow,
+    {
+      title: hasLocations ? 'Countries' : undefined,
+      action: groups.length > 1 ? sortAction : undefined,
+    },
+  );
+
   const header = (
     <View style={styles.header}>
       <TabTitle
@@ -76,19 +84,22 @@ export function LocationsScreen(): ReactElement {
         }
       />
       <TripsOverview />
-      {hasLocations ? (
-        <SectionHeader title="Countries" action={groups.length > 1 ? sortAction : undefined} />
-      ) : (
-        <StatusView
-          icon={MapPin}
-          tint="teal"
-          title="Where your people live"
-          message={NO_LOCATIONS_MESSAGE}
-        >
-          {groups.length === 0 && (
-            <Button title="Add a person" onPress={() => navigation.navigate('PersonEditor', {})} />
-          )}
-        </StatusView>
+      {!hasLocations && (
+        <View style={styles.emptyState}>
+          <StatusView
+            icon={MapPin}
+            tint="teal"
+            title="Where your people live"
+            message={NO_LOCATIONS_MESSAGE}
+          >
+            {groups.length === 0 && (
+              <Button
+                title="Add a person"
+                onPress={() => navigation.navigate('PersonEditor', {})}
+              />
+            )}
+          </StatusView>
+        </View>
       )}
     </View>
   );
@@ -98,11 +109,7 @@ export function LocationsScreen(): ReactElement {
       {groups.length === 0 ? (
         <ScrollContent>{header}</ScrollContent>
       ) : (
-        <GroupedList
-          header={header}
-          items={isSortedByDistance ? sortByDistance(groups, getDistanceKm) : groups}
-          renderRow={renderRow}
-        />
+        <SectionedList header={header} sections={[countries]} />
       )}
       {homeCitySheet}
     </Screen>
@@ -111,5 +118,7 @@ export function LocationsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { flexGrow: 1, gap: spacing.lg },
-  planButton: { marginRight: -spacing.sm },
+  // This width breaks the message into two even lines.
+  emptyState: { flexGrow: 1, width: 280, alignSelf: 'center' },
+  planButton: { marginHorizontal: -spacing.sm },
 });

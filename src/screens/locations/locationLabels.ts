@@ -12,9 +12,20 @@ export const NO_LOCATIONS_MESSAGE = "Add a city to someone's profile to see them
 /** What fits on one line of a country's row. */
 const MAX_CITY_LIST_LENGTH = 16;
 
+/** Hebrew, Arabic and the scripts between them in Unicode. */
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF]/;
+const LEFT_TO_RIGHT_MARK = '\u200E';
+
 /** Joins the parts that are present with a middle dot. */
 export function joinLabels(...parts: (string | null | false | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.flatMap((part) => (part ? isolateDirection(part) : [])).join(' · ');
+}
+
+/** Stops right-to-left `text` from reordering the words and numbers beside it. */
+function isolateDirection(text: string): string {
+  return RIGHT_TO_LEFT_PATTERN.test(text)
+    ? `${LEFT_TO_RIGHT_MARK}${text}${LEFT_TO_RIGHT_MARK}`
+    : text;
 }
 
 /** "128 people in 31 cities and 14 countries". People without a location are not counted. */
@@ -30,11 +41,14 @@ export function formatLocationSummary(groups: readonly CountryGroup[]): string {
   return `${formatPersonCount(personCount)} in ${parts.filter(Boolean).join(' and ')}`;
 }
 
-/** "Paris, Lyon +3", or "Manchester +4" when two names would be too long. */
+/** "Paris, Lyon +3", or else the first that fits of "Manchester +4" and "5 cities". */
 export function formatCityNames({ cities }: CountryGroup): string {
   const names = cities.filter(isNamedGroup).map(({ name }) => name);
-  const text = formatNameList(names, 2);
-  return text.length <= MAX_CITY_LIST_LENGTH ? text : formatNameList(names, 1);
+  const twoNamesText = formatNameList(names, 2);
+  if (twoNamesText.length <= MAX_CITY_LIST_LENGTH) return twoNamesText;
+  const oneNameText = formatNameList(names, 1);
+  const fitsTwoLines = oneNameText.length <= 2 * MAX_CITY_LIST_LENGTH;
+  return fitsTwoLines ? oneNameText : formatCount(names.length, 'city', 'cities');
 }
 
 function formatNameList(names: readonly string[], listedCount: number): string {

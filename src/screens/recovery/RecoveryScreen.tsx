@@ -50,7 +50,7 @@ function RecoveryOptions({ hasUnreadableData }: { hasUnreadableData: boolean }):
         <StatusView
           icon={LifeBuoy}
           title="Keeper couldn’t open your data"
-          message="Nothing has been changed or deleted. This is often temporary."
+          message="This is often temporary, and nothing has been changed or deleted."
         >
           <RetryLoadButton />
         </StatusView>
@@ -85,7 +85,7 @@ function RecoveryOptions({ hasUnreadableData }: { hasUnreadableData: boolean }):
       {status === 'failed' && (
         <Notice
           icon={TriangleAlert}
-          message="Couldn’t read your snapshots."
+          message="Could not read your snapshots."
           action={{ title: 'Look again', onPress: reloadSnapshots }}
         />
       )}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Lock from 'lucide-react-native/icons/lock';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactElement } from 'react';
 
 import { BADGE_DIVIDER_INSET } from '../../components/IconBadge';
@@ -46,7 +46,7 @@ export function BackupSection(): ReactElement {
           onPress={() => navigation.navigate('BackupImport')}
         />
         <SettingsLinkRow
-          icon={RotateCcw}
+          icon={History}
           tint="green"
           title="Snapshots"
           subtitle="Automatic copies on this phone"

@@ -53,7 +53,7 @@ function IntervalForm({ savedDays, onSave }: IntervalFormProps): ReactElement {
 
   return (
     <>
-      <Text color="textSecondary">
+      <Text variant="secondary">
         How often you’d like to be in touch, unless a person or one of their circles has its own
         interval.
       </Text>

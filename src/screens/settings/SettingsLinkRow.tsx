@@ -1,13 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
 import type { TintName } from '../../theme/tints';
-
-/** With larger text, a word such as "Notifications" needs the chevron's width. */
-const MAX_CHEVRON_FONT_SCALE = 1.5;
+import { useIsLargeText } from '../../theme/useIsLargeText';
 
 interface SettingsLinkRowProps {
   icon: LucideIcon;
@@ -19,11 +16,11 @@ interface SettingsLinkRowProps {
 
 /** A row that opens a screen or a sheet. */
 export function SettingsLinkRow({ icon, tint, ...rowProps }: SettingsLinkRowProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   return (
     <ListRow
       leading={<IconBadge icon={icon} tint={tint} />}
-      hasChevron={fontScale <= MAX_CHEVRON_FONT_SCALE}
+      hasChevron={!isLargeText}
       {...rowProps}
     />
   );

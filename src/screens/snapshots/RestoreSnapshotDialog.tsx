@@ -39,7 +39,7 @@ export function RestoreSnapshotDialog({
       message={summary ? `${summary}\n\n${consequence}` : undefined}
       confirmTitle="Restore"
       runningTitle="Restoring…"
-      failureMessage="Couldn’t restore it, and nothing was changed. Free up some space and try again, or choose another snapshot."
+      failureMessage="Could not restore it, and nothing was changed. Free up some space and try again, or choose another snapshot."
       runTask={restoreSelectedSnapshot}
       onClose={onClose}
     />

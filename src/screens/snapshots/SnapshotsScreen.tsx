@@ -44,7 +44,7 @@ export function SnapshotsScreen({ navigation }: ScreenProps<'Snapshots'>): React
           <StatusView
             icon={TriangleAlert}
             tint="yellow"
-            title="Couldn’t read your snapshots"
+            title="Could not read your snapshots"
             message="Your people and moments aren’t affected."
           >
             <Button title="Try again" onPress={reloadSnapshots} />
@@ -63,8 +63,9 @@ export function SnapshotsScreen({ navigation }: ScreenProps<'Snapshots'>): React
             <SnapshotList snapshots={snapshots} onSelect={setSelectedSnapshot} />
             <Notice
               icon={Smartphone}
+              title="Only on this phone"
               tint="teal"
-              message="Snapshots stay on this phone. To be safe if you lose it, keep a backup somewhere else."
+              message="In case you lose it, keep a backup somewhere else too."
               action={{
                 title: 'Export backup',
                 onPress: () => navigation.navigate('BackupExport'),
@@ -75,7 +76,7 @@ export function SnapshotsScreen({ navigation }: ScreenProps<'Snapshots'>): React
       </ScrollContent>
       <RestoreSnapshotDialog
         snapshot={selectedSnapshot}
-        consequence="It replaces what you have now. That is saved as a snapshot first, so you can return to it."
+        consequence="It replaces your data. A new snapshot keeps what’s here now, so you can go back."
         onClose={closeDialog}
       />
     </Screen>

@@ -14,6 +14,7 @@ import type { Trip } from '../../domain/trips/trip';
 import { useToday } from '../../store/storeContext';
 import { spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import { joinLabels } from '../locations/locationLabels';
 import { usePeopleToSee } from './usePeopleToSee';
@@ -25,12 +26,12 @@ export function TripCard({ trip }: { trip: Trip }): ReactElement {
   const locale = useLocale();
   const today = useToday();
   const isNarrow = useIsNarrowLayout();
+  const isLargeText = useIsLargeText();
   const people = usePeopleToSee(trip) ?? [];
   const countdown = formatTripCountdown(trip, today);
-  const summary = joinLabels(
-    formatTripDates(trip, today, locale),
-    people.length > 0 && `${formatPersonCount(people.length)} to see`,
-  );
+  const details = [formatTripDates(trip, today, locale)];
+  if (people.length > 0) details.push(`${formatPersonCount(people.length)} to see`);
+  const summary = joinLabels(...details);
 
   return (
     <Card
@@ -43,13 +44,13 @@ export function TripCard({ trip }: { trip: Trip }): ReactElement {
     >
       <CardLabel icon={Plane} title={countdown} tint="teal" />
       <View style={styles.row}>
-        <Text variant="title" style={styles.city}>
+        <Text variant="title" numberOfLines={2} style={styles.city}>
           {trip.city}
         </Text>
         {!isNarrow && <AvatarStack people={people} />}
       </View>
       <Text variant="secondary" style={{ color: tints.teal.foreground }}>
-        {summary}
+        {isLargeText ? details.join('\n') : summary}
       </Text>
     </Card>
   );

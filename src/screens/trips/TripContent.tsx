@@ -1,11 +1,11 @@
 import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useMemo } from 'react';
 
+import { createListSection, SectionedList } from '../../components/SectionedList';
 import { StatusView } from '../../components/StatusView';
 import { planTrip, type TripContact } from '../../domain/trips/planTrip';
 import type { Trip } from '../../domain/trips/trip';
 import { useAppData, useToday } from '../../store/storeContext';
-import { type ListSection, SectionedList } from './SectionedList';
 import { TripContactRow } from './TripContactRow';
 import { TripEventCard } from './TripEventCard';
 import { TripHeader } from './TripHeader';
@@ -16,26 +16,20 @@ export function TripContent({ trip }: { trip: Trip }): ReactElement {
   const plan = useMemo(() => planTrip(trip, data, today), [trip, data, today]);
   const hasEnded = trip.endDate < today;
 
-  function createContactSection(title: string, contacts: TripContact[]): ListSection {
-    const entries = contacts.map((contact) => ({
-      key: `person/${contact.person.id}`,
-      render: () => <TripContactRow trip={trip} contact={contact} />,
-    }));
-    return { title, layout: 'rows', entries };
-  }
+  const renderContact = (contact: TripContact): ReactElement => (
+    <TripContactRow trip={trip} contact={contact} />
+  );
 
-  const sections: ListSection[] = [
-    {
+  const sections = [
+    createListSection(plan.events, (event) => <TripEventCard event={event} />, {
       title: hasEnded ? 'While you were there' : 'While you’re there',
       layout: 'cards',
-      entries: plan.events.map((event) => ({
-        key: `event/${event.key}`,
-        render: () => <TripEventCard event={event} />,
-      })),
-    },
-    createContactSection(hasEnded ? 'People there' : 'People to see', plan.residents),
-    createContactSection('Might live there', plan.possibleResidents),
-    createContactSection('Nearby', plan.nearby),
+    }),
+    createListSection(plan.residents, renderContact, {
+      title: hasEnded ? 'People there' : 'People to see',
+    }),
+    createListSection(plan.possibleResidents, renderContact, { title: 'Might live there' }),
+    createListSection(plan.nearby, renderContact, { title: 'Nearby' }),
   ];
 
   return (
@@ -43,12 +37,12 @@ export function TripContent({ trip }: { trip: Trip }): ReactElement {
       header={<TripHeader trip={trip} />}
       sections={sections}
       footer={
-        sections.some(({ entries }) => entries.length > 0) ? null : (
+        sections.some((section) => section.length > 0) ? null : (
           <StatusView
             icon={Users}
             tint="teal"
             title="No one to see here yet"
-            message={`Add ${trip.city} to someone’s profile and they’ll appear on this trip.`}
+            message="Add this city to someone’s profile and they’ll appear on this trip."
           />
         )
       }

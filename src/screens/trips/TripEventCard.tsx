@@ -27,7 +27,7 @@ export function TripEventCard({ event }: { event: TripEvent }): ReactElement {
   const giftText = isPast ? '' : joinLabels(...person.giftIdeas.map((idea) => idea.title));
   const sizeText = isPast
     ? ''
-    : joinLabels(...person.sizes.map(({ label, value }) => `${label} ${value}`));
+    : joinLabels(...person.sizes.map(({ label, value }) => `${label}\u00A0${value}`));
   const label = [title, formatDate(event.date, 'weekdayDayMonth'), giftText, sizeText]
     .filter(Boolean)
     .join(', ');

@@ -44,7 +44,8 @@ export function TripHeader({ trip }: { trip: Trip }): ReactElement {
         <Notice
           icon={MapPinOff}
           tint="teal"
-          message={`Keeper doesn’t know where ${trip.city} is, so it can’t tell who lives nearby. To see that, choose a larger city close to it.`}
+          title="Keeper doesn’t know this place"
+          message="To see who lives nearby, choose a larger city close to it."
         />
       )}
     </View>

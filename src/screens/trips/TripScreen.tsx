@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { MissingRecordScreen } from '../../components/MissingRecordScreen';
 import { ActionSheet } from '../../components/overlays/ActionSheet';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
@@ -18,13 +19,17 @@ export function TripScreen({ navigation, route }: ScreenProps<'Trip'>): ReactEle
   const store = useStore();
   const trip = useStoreState((state) => state.data.trips.find(({ id }) => id === tripId));
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isDeleted, setIsDeleted] = useState(false);
 
-  // A deleted trip's screen stays mounted while it animates out.
   if (!trip) {
     return (
-      <Screen>
-        <TopBar onBack={navigation.goBack} />
-      </Screen>
+      <MissingRecordScreen
+        icon={Luggage}
+        tint="teal"
+        title="This trip is no longer here"
+        isClosing={isDeleted}
+        onBack={navigation.goBack}
+      />
     );
   }
 
@@ -52,6 +57,7 @@ export function TripScreen({ navigation, route }: ScreenProps<'Trip'>): ReactEle
             icon: Trash,
             isDestructive: true,
             onPress() {
+              setIsDeleted(true);
               navigation.goBack();
               deleteTrip(store, trip);
             },

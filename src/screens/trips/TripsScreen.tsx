@@ -9,6 +9,7 @@ import { LargeTitle } from '../../components/LargeTitle';
 import { ListRow } from '../../components/ListRow';
 import { useLocale } from '../../components/localeContext';
 import { Screen } from '../../components/Screen';
+import { createListSection, SectionedList } from '../../components/SectionedList';
 import { StatusView } from '../../components/StatusView';
 import { TopBar } from '../../components/TopBar';
 import { formatTripDates } from '../../domain/trips/formatTripDates';
@@ -17,22 +18,15 @@ import { listPastTrips, listUpcomingTrips } from '../../domain/trips/tripSchedul
 import { useStoreState, useToday } from '../../store/storeContext';
 import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import type { ScreenProps } from '../routes';
-import { type ListSection, SectionedList } from './SectionedList';
 import { usePeopleToSee } from './usePeopleToSee';
 
 export function TripsScreen({ navigation }: ScreenProps<'Trips'>): ReactElement {
   const trips = useStoreState((state) => state.data.trips);
   const today = useToday();
 
-  function createSection(title: string, sectionTrips: Trip[]): ListSection {
-    const entries = sectionTrips.map((trip) => ({
-      key: trip.id,
-      render: () => (
-        <TripRow trip={trip} onPress={() => navigation.navigate('Trip', { tripId: trip.id })} />
-      ),
-    }));
-    return { title, layout: 'rows', entries };
-  }
+  const renderTrip = (trip: Trip): ReactElement => (
+    <TripRow trip={trip} onPress={() => navigation.navigate('Trip', { tripId: trip.id })} />
+  );
 
   return (
     <Screen>
@@ -40,8 +34,8 @@ export function TripsScreen({ navigation }: ScreenProps<'Trips'>): ReactElement 
       <SectionedList
         header={<LargeTitle title="Trips" />}
         sections={[
-          createSection('Planned', listUpcomingTrips(trips, today)),
-          createSection('Past', listPastTrips(trips, today)),
+          createListSection(listUpcomingTrips(trips, today), renderTrip, { title: 'Planned' }),
+          createListSection(listPastTrips(trips, today), renderTrip, { title: 'Past' }),
         ]}
         footer={
           trips.length > 0 ? null : (

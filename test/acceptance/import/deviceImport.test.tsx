@@ -101,7 +101,7 @@ test('a new circle for the batch is created with everyone in it', async () => {
 test('an interval for the batch replaces No reminders', async () => {
   const services = await openPreview();
 
-  await tap(/^Stay in touch/, 'Quarterly', 'Save');
+  await tap(/^Keep in touch/, 'Quarterly', 'Save');
   await confirmImport();
 
   const [ada] = await readStoredPeople(services);

@@ -70,7 +70,7 @@ test('the calendar cannot be exported when nobody has a date', async () => {
 test('an app without people has nothing to export', async () => {
   await openExport([]);
 
-  expect(screen.getByText('Nobody to export yet')).toBeOnTheScreen();
+  expect(screen.getByText('No one to export yet')).toBeOnTheScreen();
 });
 
 test('a photo that cannot be read is reported', async () => {
@@ -79,7 +79,7 @@ test('a photo that cannot be read is reported', async () => {
 
   await tap('Export 1 person');
 
-  expect(await screen.findByText('1 photo could not be read')).toBeOnTheScreen();
+  expect(await screen.findByText('1 photo is missing')).toBeOnTheScreen();
 });
 
 test('a cancelled "Save to…" does not claim that the file was saved', async () => {

@@ -45,13 +45,16 @@ describe('planning a trip', () => {
 
     await restartApp(services);
     await tap('Places');
-    expect(screen.getByText('20–24 January · 3 people to see')).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: /Lyon, 20–24 January · 3 people to see$/ }),
+    ).toBeOnTheScreen();
   });
 
   test('a city’s screen starts a trip to that city', async () => {
     await renderApp(LYON_RECORDS);
     await tap('Places', /^France,/, /^Lyon,/, 'Plan a trip to Lyon');
-    expect(screen.getByText('3 people to see in and around Lyon')).toBeOnTheScreen();
+    expect(screen.getByText('3 people to see')).toBeOnTheScreen();
+    expect(screen.getByText('In and around Lyon')).toBeOnTheScreen();
   });
 
   test('saving an empty form shows every error', async () => {

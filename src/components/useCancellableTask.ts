@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { TaskOptions } from '../../domain/tasks/taskRunner';
+import type { TaskOptions } from '../domain/tasks/taskRunner';
 
 interface CancellableTask {
   fraction: number;

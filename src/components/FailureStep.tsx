@@ -1,13 +1,17 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
 
-import { BottomBar } from '../../components/BottomBar';
-import { Button } from '../../components/Button';
-import { ScrollContent } from '../../components/ScrollContent';
-import { StatusView } from '../../components/StatusView';
-import { Text } from '../../components/Text';
-import { useAnnouncement } from '../../components/useAnnouncement';
-import type { Failure } from './describeFailure';
+import { BottomBar } from './BottomBar';
+import { Button } from './Button';
+import { ScrollContent } from './ScrollContent';
+import { StatusView } from './StatusView';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+export interface Failure {
+  title: string;
+  message: string;
+}
 
 interface FailureStepProps {
   failure: Failure;
@@ -15,6 +19,7 @@ interface FailureStepProps {
   onRetry: () => void;
 }
 
+/** The body of a screen whose task failed without changing any data. */
 export function FailureStep({ failure, retryTitle, onRetry }: FailureStepProps): ReactElement {
   useAnnouncement(`${failure.title}. ${failure.message}`);
   return (
