@@ -14,8 +14,12 @@ export function findMonthByName(word: string): number | null {
   // German spreadsheets abbreviate März in a way that is not a prefix.
   if (foldedWord === 'mrz') return 3;
   for (const language of LANGUAGES) {
-    const index = getMonthNames(language).findIndex((name) => name.startsWith(foldedWord));
-    if (index !== -1) return index + 1;
+    const months = getMonthNames(language).flatMap((name, index) =>
+      name.startsWith(foldedWord) ? index + 1 : [],
+    );
+    // "jui" starts both juin and juillet.
+    if (months.length > 1) return null;
+    if (months[0]) return months[0];
   }
   return null;
 }

@@ -8,7 +8,8 @@ const MAX_CONTROL_CHARACTER_RATIO = 0.02;
 
 const REFUSED_FORMATS: [pattern: RegExp, message: string][] = [
   [
-    /^PK\u0003\u0004/,
+    // The signatures of ZIP, which includes .xlsx, and of the older .xls.
+    /^(?:PK\u0003\u0004|.{1,2}\u0011.{1,3}\u001a)/,
     'This is a spreadsheet or a ZIP archive. Save the spreadsheet as CSV, or unpack the archive, and choose that file.',
   ],
   [/^\s*BEGIN:VCALENDAR/i, 'This is a calendar file. Choose a vCard (.vcf) or a CSV file instead.'],

@@ -20,18 +20,25 @@ describe('parseDateText', () => {
     '4. März 1985',
     '4 de marzo de 1985',
     '4 марта 1985',
+    '4 March (1985)',
     '31110',
   ])('reads %s as 4 March 1985 in both orders', (text) => {
     const date = { year: 1985, month: 3, day: 4 };
     expect(parseDateText(text, TODAY)).toEqual({ dayFirst: date, monthFirst: date });
   });
 
-  test.each(['--0304', '--03-04', '????-03-04', '4 March', 'Mar 4', '04-Mar'])(
-    'reads %s without a year',
-    (text) => {
-      expect(parseDateText(text, TODAY)?.dayFirst).toEqual({ year: null, month: 3, day: 4 });
-    },
-  );
+  test.each([
+    '--0304',
+    '--03-04',
+    '????-03-04',
+    '4 March',
+    'Mar 4',
+    '04-Mar',
+    '3月4日',
+    '4 March (age 30)',
+  ])('reads %s without a year', (text) => {
+    expect(parseDateText(text, TODAY)?.dayFirst).toEqual({ year: null, month: 3, day: 4 });
+  });
 
   test.each(['', ' ', '0/0/00', '0.0.00', '0000-00-00', '00000000', '-', 'N/A'])(
     'reads "%s" as no date',
@@ -40,15 +47,22 @@ describe('parseDateText', () => {
     },
   );
 
-  test.each(['1985', '1985-03', 'March 1985', '31/04/1985', '13/13/1985', 'soon'])(
-    'has no reading of %s',
-    (text) => {
-      expect(parseDateText(text, TODAY)).toEqual({ dayFirst: null, monthFirst: null });
-    },
-  );
+  test.each([
+    '1985',
+    '1985-03',
+    'March 1985',
+    '31/04/1985',
+    '13/13/1985',
+    'soon',
+    '12 or 13 May',
+    '4 May 2 June',
+    '4 jui 1985',
+  ])('has no reading of %s', (text) => {
+    expect(parseDateText(text, TODAY)).toEqual({ dayFirst: null, monthFirst: null });
+  });
 
-  test('returns both readings of 03/04/1985', () => {
-    expect(parseDateText('03/04/1985 00:00', TODAY)).toEqual({
+  test.each(['03/04/1985 00:00', '03041985'])('returns both readings of %s', (text) => {
+    expect(parseDateText(text, TODAY)).toEqual({
       dayFirst: { year: 1985, month: 4, day: 3 },
       monthFirst: { year: 1985, month: 3, day: 4 },
     });

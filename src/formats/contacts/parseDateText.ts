@@ -12,7 +12,6 @@ import { findMonthByName } from './findMonthByName';
 /** What a text means in each order. `null` marks an order in which it is not a date. */
 export type DateReadings = Record<DateOrder, DraftDate | null>;
 
-const UNREADABLE: DateReadings = { dayFirst: null, monthFirst: null };
 const ANY_LEAP_YEAR = 2000;
 const MAX_DATE_TEXT_LENGTH = 80;
 const SPREADSHEET_EPOCH = '1899-12-30';
@@ -21,13 +20,18 @@ const PLACEHOLDER_PATTERN = /^(?:[0\s./:?TZ–—-]*|n\/?a|none|null|unknown)$/i
 const YEAR_FIRST_PATTERN =
   /^(\d{4}|[?x]{4}|-)\s*[-/.年년 ]\s*(\d{1,2})\s*[-/.月월 ]\s*(\d{1,2})(?!\d)/i;
 const BASIC_PATTERN = /^(\d{4}|--)(\d{2})(\d{2})(?!\d)/;
+const YEAR_LAST_BASIC_PATTERN = /^(\d{2})(\d{2})((?:19|20)\d{2})$/;
+const EAST_ASIAN_MONTH_DAY_PATTERN = /^(\d{1,2})\s*[月월]\s*(\d{1,2})\s*[日일号]?$/;
+/** A remark such as "(age 30)", whose number is not a year. */
+const REMARK_PATTERN = /\((?!\d{4}\))[^)]*\)/g;
 const SERIAL_NUMBER_PATTERN = /^(\d{5})(?:[.,]\d+)?$/;
 const TIME_PATTERN =
   /[T\s,]+\d{1,2}:\d{2}(?::[\d.]+)?(?:\s*[ap]m)?(?:\s*(?:Z|UTC|GMT))?(?:\s*[+-][\d:]+)?/i;
 const NUMERIC_PATTERN =
   /^(\d{1,2})(?:\s*[-/.]\s*|\s+)(\d{1,2})(?:[-/.,\s]+(\d{4}|\d{2}|[?x]+)?)?\.?$/i;
+const TWO_DAYS_PATTERN = /^\d+(?:\s*[-–/]\s*| or )\d+/;
 const NUMBER_PATTERN = /\d+/g;
-const WORD_PATTERN = /[^\d\s.,/'-]+/g;
+const WORD_PATTERN = /[^\d\s.,/'()-]+/g;
 
 /**
  * Returns `null` for a blank or placeholder text. A time and a zone are ignored, so they never move
@@ -36,27 +40,37 @@ const WORD_PATTERN = /[^\d\s.,/'-]+/g;
 export function parseDateText(rawText: string, latestDate: CalendarDate): DateReadings | null {
   const text = rawText.trim();
   if (PLACEHOLDER_PATTERN.test(text)) return null;
-  if (text.length > MAX_DATE_TEXT_LENGTH) return UNREADABLE;
+  if (text.length > MAX_DATE_TEXT_LENGTH) return createEqualReadings(null);
 
+  const yearLastMatch = YEAR_LAST_BASIC_PATTERN.exec(text);
+  if (yearLastMatch) return readNumericDate(yearLastMatch, latestDate);
+  const monthDayMatch = EAST_ASIAN_MONTH_DAY_PATTERN.exec(text);
+  if (monthDayMatch) {
+    return createEqualReadings(
+      createDate(undefined, monthDayMatch[1], monthDayMatch[2], latestDate),
+    );
+  }
   const yearFirstMatch = YEAR_FIRST_PATTERN.exec(text) ?? BASIC_PATTERN.exec(text);
   if (yearFirstMatch) {
-    const date = createDate(yearFirstMatch[1], yearFirstMatch[2], yearFirstMatch[3], latestDate);
-    return { dayFirst: date, monthFirst: date };
+    const [, year, month, day] = yearFirstMatch;
+    return createEqualReadings(createDate(year, month, day, latestDate));
   }
   const serialNumber = SERIAL_NUMBER_PATTERN.exec(text)?.[1];
   if (serialNumber) {
-    const date = getDateParts(addDays(SPREADSHEET_EPOCH, Number(serialNumber)));
-    return { dayFirst: date, monthFirst: date };
+    return createEqualReadings(getDateParts(addDays(SPREADSHEET_EPOCH, Number(serialNumber))));
   }
-  const dateText = text.replace(TIME_PATTERN, ' ').trim();
+  const dateText = text.replace(TIME_PATTERN, ' ').replace(REMARK_PATTERN, ' ').trim();
   const numericMatch = NUMERIC_PATTERN.exec(dateText);
   if (numericMatch) return readNumericDate(numericMatch, latestDate);
-  const date = readDateWithMonthName(dateText, latestDate);
-  return { dayFirst: date, monthFirst: date };
+  return createEqualReadings(readDateWithMonthName(dateText, latestDate));
 }
 
 export function isAmbiguous({ dayFirst, monthFirst }: DateReadings): boolean {
   return dayFirst !== null && monthFirst !== null && dayFirst.day !== monthFirst.day;
+}
+
+function createEqualReadings(date: DraftDate | null): DateReadings {
+  return { dayFirst: date, monthFirst: date };
 }
 
 function readNumericDate(
@@ -64,8 +78,7 @@ function readNumericDate(
   latestDate: CalendarDate,
 ): DateReadings {
   if (Number(first) > 31 && third?.length === 2) {
-    const date = createDate(first, second, third, latestDate);
-    return { dayFirst: date, monthFirst: date };
+    return createEqualReadings(createDate(first, second, third, latestDate));
   }
   return {
     dayFirst: createDate(third, second, first, latestDate),
@@ -79,9 +92,10 @@ function readDateWithMonthName(text: string, latestDate: CalendarDate): DraftDat
   const numbers = text.match(NUMBER_PATTERN) ?? [];
   if (!month || numbers.length > 2) return null;
   const [first, second] = numbers;
-  return first?.length === 4
-    ? createDate(first, String(month), second, latestDate)
-    : createDate(second, String(month), first, latestDate);
+  if (first?.length === 4) return createDate(first, String(month), second, latestDate);
+  // Two numbers before the month's name are two days, as in "12 or 13 May".
+  if (second && (second.length % 2 === 1 || TWO_DAYS_PATTERN.test(text))) return null;
+  return createDate(second, String(month), first, latestDate);
 }
 
 function createDate(

@@ -98,6 +98,34 @@ describe('text encodings', () => {
     expect((await readFirstContact(bytes)).name).toBe('Иван');
   });
 
+  test.each([
+    ['Windows-1250', 'Ma\xb3gorzata', 'Małgorzata'],
+    ['Windows-1251', '\xce\xeb\xfc\xe3\xe0', 'Ольга'],
+    ['Windows-1252', 'Haf\xfe\xf3r S\xf8ren', 'Hafþór Søren'],
+    ['Windows-1254', 'Ay\xfee', 'Ayşe'],
+    ['Windows-1255', '\xf9\xf8\xe4', 'שרה'],
+  ])('decodes %s below English headers', async (_, byteText, expectedName) => {
+    const bytes = Buffer.from(`Name;Email address\n${byteText};the.name@example.com`, 'latin1');
+    expect((await readFirstContact(bytes)).name).toBe(expectedName);
+  });
+
+  test('decodes UTF-16 that starts without an ASCII character', async () => {
+    expect((await readFirstContact(Buffer.from('\ufeff姓名\n王明', 'utf16le'))).name).toBe('王明');
+  });
+
+  test('decodes a UTF-8 card and a Latin-1 card in one file', async () => {
+    const bytes = Buffer.concat([Buffer.from(card), Buffer.from(buildVCard('FN:Renée'), 'latin1')]);
+    expect((await readContacts(bytes)).contacts).toMatchObject([
+      { name: 'Zoé Müller' },
+      { name: 'Renée' },
+    ]);
+  });
+
+  test('decodes a UTF-8 character with a line fold between its bytes', async () => {
+    const bytes = Buffer.from(buildVCard('FN:Zo\xc3', ' \xa9'), 'latin1');
+    expect((await readFirstContact(bytes)).name).toBe('Zoé');
+  });
+
   test('decodes Latin-1 whose first non-ASCII byte is far into the file', async () => {
     const { contacts } = await readContacts(
       Buffer.from(buildVCard('FN:Mara').repeat(2000) + card, 'latin1'),
@@ -122,6 +150,11 @@ describe('refusals', () => {
     [
       'an Excel workbook',
       Buffer.from('504b0304140006000800000021006fb1a2c3', 'hex'),
+      'Save the spreadsheet as CSV',
+    ],
+    [
+      'an older Excel workbook',
+      Buffer.from('d0cf11e0a1b11ae100000000', 'hex'),
       'Save the spreadsheet as CSV',
     ],
     ['a calendar', 'BEGIN:VCALENDAR\r\nEND:VCALENDAR', 'This is a calendar file.'],

@@ -14,7 +14,7 @@ export function readEmbeddedPhoto(value: string, warnings: string[]): ImportedPh
   const content = value.trim().replace(DATA_URI_PREFIX_PATTERN, '');
   if (content === '') return null;
   if (URI_PATTERN.test(content)) {
-    if (!warnings.includes(LINKED_PHOTO_WARNING)) warnings.push(LINKED_PHOTO_WARNING);
+    if (warnings.at(-1) !== LINKED_PHOTO_WARNING) warnings.push(LINKED_PHOTO_WARNING);
     return null;
   }
   const base64 = content.replace(WHITESPACE_PATTERN, '');

@@ -1,8 +1,8 @@
 import { capitalize } from './capitalize';
 
-/** Google and Android put every contact in these groups, which therefore make no useful circle. */
+/** Groups that an address book assigns by itself, such as "Imported on 3/4" in any language. */
 const SYSTEM_GROUP_PATTERN =
-  /^(?:my ?contacts|starred(?: in android)?|imported (?:on )?[\d/.-]+(?: \d+)?)$/i;
+  /^(?:my ?contacts|starred(?: in android)?|unfiled|import\S* (?:[a-z]{2} )?\d+[/.-][\d/.-]+(?: \d+)?)$/i;
 const SYSTEM_PREFIX_PATTERN = /^(?:\* |System Group: )/;
 
 /** Removes an address book's automatic groups, and the prefix of its predefined ones. */

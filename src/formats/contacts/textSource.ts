@@ -1,22 +1,20 @@
-import { analyse } from 'chardet';
-
 import type { ByteSource } from './byteSource';
 import { ContactFileError } from './contactFileError';
+import { decodeDamagedUtf8 } from './decodeDamagedUtf8';
+import { detectLegacyEncoding, detectUtf16Encoding } from './detectEncoding';
 
 /** Small enough that parsing one chunk fits in a frame. */
 const CHUNK_BYTE_COUNT = 32 * 1024;
 /** chardet runs 27 recognisers over its whole input, so it gets only a sample. */
 const SAMPLE_BYTE_COUNT = 2048;
-/** chardet gives about this confidence to any encoding that the sample merely does not violate. */
-const BASELINE_CONFIDENCE = 10;
-/** Outlook names its code page on each property that needs it. */
-const VCARD_CHARSET_PATTERN = /;CHARSET=(?!UTF|US-ASCII)([\w-]+)/i;
+/** The longest incomplete UTF-8 sequence, with a vCard line fold inside it. */
+const MAX_INCOMPLETE_BYTE_COUNT = 6;
 const LINE_BREAK_PATTERN = /\r{1,2}\n|\r/g;
 const TRAILING_CARRIAGE_RETURN_PATTERN = /\r{0,2}$/;
 
 /** Decodes a file chunk by chunk. Every line break becomes `\n`, and byte order marks are removed. */
 export class TextSource {
-  /** `null` while every byte so far is valid UTF-8. */
+  /** `null` while the file is read as UTF-8. */
   private detectedDecoder: TextDecoder | null = null;
   private readonly utf8Decoder = new TextDecoder('utf-8', { fatal: true });
   private pendingBytes: Uint8Array = new Uint8Array(0);
@@ -24,6 +22,7 @@ export class TextSource {
   private peekedText = '';
   private readByteCount = 0;
   private isAtEnd = false;
+  private hasMultiByteCharacter = false;
 
   constructor(private readonly source: ByteSource) {}
 
@@ -50,8 +49,8 @@ export class TextSource {
 
   private async readChunk(): Promise<string> {
     const bytes = await this.source.read(CHUNK_BYTE_COUNT);
-    const isUtf16 = this.readByteCount === 0 && bytes.subarray(0, 64).includes(0);
-    if (isUtf16) this.detectedDecoder = createDecoder(bytes.subarray(0, SAMPLE_BYTE_COUNT));
+    const utf16Encoding = this.readByteCount === 0 ? detectUtf16Encoding(bytes) : null;
+    if (utf16Encoding) this.detectedDecoder = createDecoder(utf16Encoding);
     this.readByteCount += bytes.length;
     this.isAtEnd = bytes.length === 0;
 
@@ -75,14 +74,18 @@ export class TextSource {
     const endIndex = this.isAtEnd ? bytes.length : findLastCharacterBoundary(bytes);
     this.pendingBytes = bytes.subarray(endIndex);
     try {
-      return this.utf8Decoder.decode(bytes.subarray(0, endIndex));
+      const text = this.utf8Decoder.decode(bytes.subarray(0, endIndex));
+      this.hasMultiByteCharacter ||= text.length < endIndex;
+      return text;
     } catch {
+      const { text, isMostlyUtf8 } = decodeDamagedUtf8(bytes.subarray(0, endIndex));
+      if (isMostlyUtf8 || this.hasMultiByteCharacter) return text;
       const startIndex = Math.max(
         0,
         bytes.findIndex((byte) => byte >= 0x80) - SAMPLE_BYTE_COUNT / 4,
       );
       this.detectedDecoder = createDecoder(
-        bytes.subarray(startIndex, startIndex + SAMPLE_BYTE_COUNT),
+        detectLegacyEncoding(bytes.subarray(startIndex, startIndex + SAMPLE_BYTE_COUNT)),
       );
       return this.detectedDecoder.decode(bytes, { stream: true });
     }
@@ -91,14 +94,14 @@ export class TextSource {
 
 /** Returns the index of a final UTF-8 sequence that may be incomplete, or else the length. */
 function findLastCharacterBoundary(bytes: Uint8Array): number {
-  for (let index = bytes.length - 1; index >= Math.max(0, bytes.length - 3); index--) {
+  const minIndex = Math.max(0, bytes.length - MAX_INCOMPLETE_BYTE_COUNT);
+  for (let index = bytes.length - 1; index >= minIndex; index--) {
     if ((bytes[index] ?? 0) >= 0xc0) return index;
   }
   return bytes.length;
 }
 
-function createDecoder(sample: Uint8Array): TextDecoder {
-  const encoding = findDeclaredEncoding(sample) ?? detectEncoding(sample);
+function createDecoder(encoding: string): TextDecoder {
   try {
     return new TextDecoder(encoding);
   } catch {
@@ -106,13 +109,4 @@ function createDecoder(sample: Uint8Array): TextDecoder {
       `Keeper can’t read text saved as ${encoding}. Save the file again as UTF-8.`,
     );
   }
-}
-
-function findDeclaredEncoding(sample: Uint8Array): string | undefined {
-  return VCARD_CHARSET_PATTERN.exec(new TextDecoder().decode(sample))?.[1];
-}
-
-function detectEncoding(sample: Uint8Array): string {
-  const [match] = analyse(sample);
-  return match && match.confidence > BASELINE_CONFIDENCE ? match.name : 'windows-1252';
 }

@@ -16,19 +16,27 @@ export interface MappedColumn {
 
 /** The first matching pattern gives the label. */
 const LABELS_BY_WORD: [pattern: RegExp, label: string][] = [
-  [/fax/, 'Fax'],
+  [/fax|telecopie/, 'Fax'],
   [/pager/, 'Pager'],
-  [/mobil|cell|handy|movil|portable/, 'Mobile'],
-  [/home|privat|personal/, 'Home'],
-  [/business|work|office|company|geschaftlich|dienstlich|firma/, 'Work'],
+  [/mobi[le]|cell|celular|handy|movil|portable/, 'Mobile'],
+  [/home|privat|personal|domicil|particular|residen|casa|huis|abitazione|\(ab\./, 'Home'],
+  [
+    /business|work|office|company|geschaftlich|dienstlich|firma|bureau|trabajo|werk|ufficio|\(uff\./,
+    'Work',
+  ],
   [/assist/, 'Assistant'],
   [/other|weitere/, 'Other'],
 ];
 const FIELDS_LABELED_BY_HEADER: CsvField[] = ['yearlyDate', 'oneOffDate', 'size'];
+const ADDRESS_FIELDS: CsvField[] = ['city', 'country'];
 const GROUP_PATTERN = /^(.+ \d+) - /;
 
 export function listMappedColumns(headers: readonly string[], mapping: CsvMapping): MappedColumn[] {
   const groups = headers.map((header) => GROUP_PATTERN.exec(header)?.[1]);
+  // "Home city" beside "Country" is one address, although only one of them has a label.
+  const hasOneAddress = ADDRESS_FIELDS.every(
+    (field) => mapping.indexOf(field) === mapping.lastIndexOf(field),
+  );
   return headers.flatMap((header, index) => {
     const field = mapping[index];
     if (!field) return [];
@@ -37,12 +45,13 @@ export function listMappedColumns(headers: readonly string[], mapping: CsvMappin
       (otherField, otherIndex) =>
         otherField === 'label' && (group ? groups[otherIndex] === group : otherIndex === index - 1),
     );
+    const isUnlabeled = group || (hasOneAddress && ADDRESS_FIELDS.includes(field));
     return {
       index,
       header,
       field,
       labelIndex,
-      headerLabel: group ? '' : getHeaderLabel(header, field),
+      headerLabel: isUnlabeled ? '' : getHeaderLabel(header, field),
     };
   });
 }

@@ -5,7 +5,7 @@ import type { ReadRow } from './readCsvRow';
 
 export type PositionedRow = ReadRow & PositionedDraft;
 
-const BIRTHDAY_TYPE_PATTERN = /birth|b-?day|geburtstag/i;
+export const BIRTHDAY_TYPE_PATTERN = /birth|b-?day|geburtstag/i;
 const EVENT_LABELS = new Map([
   ['death', 'Day of death'],
   ['other', 'Important date'],
@@ -52,13 +52,18 @@ function convertBirthdayToEvent({ draft, eventType = '' }: ReadRow): void {
   draft.isDeceased ||= type === 'death';
 }
 
+/** `push(...items)` overflows the stack on a long list. */
+function appendItems<Item>(list: Item[], items: readonly Item[]): void {
+  for (const item of items) list.push(item);
+}
+
 function addEvent(person: CollectedDraft, event: CollectedDraft): void {
-  person.dates.push(...event.dates);
-  person.phones.push(...event.phones);
-  person.emails.push(...event.emails);
-  person.addresses.push(...event.addresses);
-  person.circleNames.push(...event.circleNames);
-  person.warnings.push(...event.warnings);
+  appendItems(person.dates, event.dates);
+  appendItems(person.phones, event.phones);
+  appendItems(person.emails, event.emails);
+  appendItems(person.addresses, event.addresses);
+  appendItems(person.circleNames, event.circleNames);
+  appendItems(person.warnings, event.warnings);
   person.isDeceased ||= event.isDeceased;
   if (event.notes) person.notes = person.notes ? `${person.notes}\n${event.notes}` : event.notes;
 }

@@ -12,6 +12,10 @@ const MIN_BATCH_LENGTH = 16;
 const MAX_BATCH_LENGTH = 8 * 1024;
 /** A quoted cell that is still open after this many characters is taken as malformed. */
 const MAX_ROW_LENGTH = 256 * 1024;
+/** papaparse recognises an opening quotation mark only directly after the delimiter. */
+const PADDED_QUOTE_PATTERN = /([,;]) {1,8}"(?!")/g;
+/** A spreadsheet can write a million rows of delimiters, which are skipped without parsing. */
+const BLANK_ROWS_PATTERN = /^[\s,;|]*\n/;
 const ENCLOSING_QUOTES_PATTERN = /^"([^"]*)"$/;
 
 /**
@@ -19,13 +23,26 @@ const ENCLOSING_QUOTES_PATTERN = /^"([^"]*)"$/;
  * unbalanced quotation mark as one cell, so parsing restarts on the line after such a row.
  */
 export function* parseCsvRows(
-  text: string,
+  rawText: string,
   delimiter: string,
 ): Generator<{ rows: CsvRow[]; progress: number }> {
+  const text = rawText.replace(PADDED_QUOTE_PATTERN, (match, character: string) =>
+    character === delimiter ? `${delimiter}"` : match,
+  );
   let startIndex = 0;
   let rowNumber = 0;
   let batchLength = MIN_BATCH_LENGTH;
   while (startIndex < text.length) {
+    const blankRows = BLANK_ROWS_PATTERN.exec(
+      text.slice(startIndex, startIndex + MAX_BATCH_LENGTH),
+    )?.[0];
+    if (blankRows) {
+      rowNumber += blankRows.split('\n').length - 1;
+      startIndex += blankRows.length;
+      yield { rows: [], progress: startIndex / text.length };
+      continue;
+    }
+
     let batch = parseBatch(text, startIndex, batchLength, delimiter);
     for (
       let length = 2 * batchLength;
@@ -80,11 +97,18 @@ function parseBatch(text: string, startIndex: number, length: number, delimiter:
 
 function splitLine(text: string, startIndex: number, delimiter: string): Batch {
   const lineEndIndex = findLineEnd(text, startIndex);
-  const cells = text.slice(startIndex, lineEndIndex).split(delimiter);
-  return {
-    records: [cells.map((cell) => cell.replace(ENCLOSING_QUOTES_PATTERN, '$1'))],
-    endIndex: lineEndIndex + 1,
-  };
+  const line = text.slice(startIndex, lineEndIndex);
+  const quotedCells = line.slice(1, -1).split(`"${delimiter}"`);
+  // A writer that quotes every cell may not double the quotation marks inside one.
+  const isFullyQuoted =
+    line.startsWith('"') &&
+    line.endsWith('"') &&
+    quotedCells.length > 1 &&
+    quotedCells.every((cell) => !cell.includes(`"${delimiter}`) && !cell.includes(`${delimiter}"`));
+  const cells = isFullyQuoted
+    ? quotedCells
+    : line.split(delimiter).map((cell) => cell.replace(ENCLOSING_QUOTES_PATTERN, '$1'));
+  return { records: [cells], endIndex: lineEndIndex + 1 };
 }
 
 function findLineEnd(text: string, fromIndex: number): number {

@@ -8,6 +8,8 @@ interface BirthdayCells {
   birthYear?: string;
 }
 
+const ORDINAL_SUFFIX_PATTERN = /(?:st|nd|rd|th|\.)$/i;
+
 /** Completes `birthday`, from the birthday column, with the separate day, month and year columns. */
 export function readBirthdayParts(
   birthday: DraftDate | null,
@@ -16,7 +18,7 @@ export function readBirthdayParts(
   warnings: string[],
 ): DraftDate | null {
   if (birthday?.year || (!birthDay && !birthMonth && !birthYear)) return birthday;
-  const day = birthday?.day ?? birthDay;
+  const day = birthday?.day ?? birthDay.replace(ORDINAL_SUFFIX_PATTERN, '');
   const month = birthday?.month ?? birthMonth;
   const text = [day, month, birthYear === '0' ? '' : birthYear].filter(Boolean).join('/');
   if (day === '' || month === '') {

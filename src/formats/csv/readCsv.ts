@@ -3,7 +3,11 @@ import type { CsvColumn, CsvMapping } from '../../domain/contactImport/csvColumn
 import type { ImportIssue } from '../../domain/contactImport/importedContact';
 import { quoteValue } from '../../domain/contactImport/valueLimiter';
 import { ContactFileError } from '../contacts/contactFileError';
-import { normalizeDraftList, type ReadContext } from '../contacts/draftList';
+import {
+  listUnsupportedDetailIssues,
+  normalizeDraftList,
+  type ReadContext,
+} from '../contacts/draftList';
 import type { TextSource } from '../contacts/textSource';
 import { decideDateOrder, isDateColumn } from './decideDateOrder';
 import { listMappedColumns, type MappedColumn } from './mappedColumn';
@@ -43,10 +47,13 @@ export async function readCsv(
   }
 
   const drafts = mergeEventRows(await readRows(table, mappedColumns, context));
-  const contacts = await normalizeDraftList(
-    { drafts, issues: listSkippedColumnIssues(columns) },
-    context,
-  );
+  const hasUnusedCompany = drafts.some(({ draft }) => draft.name && draft.company);
+  const issues = [
+    ...table.issues,
+    ...listSkippedColumnIssues(columns),
+    ...listUnsupportedDetailIssues(new Set(hasUnusedCompany ? ['companies'] : [])),
+  ];
+  const contacts = await normalizeDraftList({ drafts, issues }, context);
   return { status: 'read', format: 'csv', columns, ...contacts };
 }
 
@@ -89,6 +96,11 @@ async function readRows(
       draft.warnings.push(`${quoteValue(extraText)} was left out: its column has no heading`);
     if (isMalformed)
       draft.warnings.push(`Row ${number} has a stray quotation mark, so check its details`);
+    if (cells.some((cell) => containsRows(cell, delimiter, headers.length))) {
+      draft.warnings.push(
+        `Row ${number} seems to contain the rows after it, so check it for a stray quotation mark`,
+      );
+    }
 
     positionedRows.push({ ...row, position: `Row ${number}` });
     if (runner.isYieldDue()) {
@@ -96,6 +108,16 @@ async function readRows(
     }
   }
   return positionedRows;
+}
+
+/** Two stray quotation marks are valid CSV, and make one cell of all the rows between them. */
+function containsRows(cell: string, delimiter: string, columnCount: number): boolean {
+  if (!cell.includes('\n')) return false;
+  const widths = cell
+    .split('\n')
+    .slice(1)
+    .map((line) => line.split(delimiter).length);
+  return columnCount > 1 && widths.includes(columnCount) && !widths.slice(0, -1).includes(1);
 }
 
 function listSkippedColumnIssues(columns: readonly CsvColumn[]): ImportIssue[] {

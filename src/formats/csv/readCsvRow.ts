@@ -22,6 +22,16 @@ export interface ReadRow {
   eventType: string | undefined;
 }
 
+/** A person has one value of each, so a second column's different value is reported. */
+const SINGLE_VALUE_FIELDS: CsvField[] = [
+  'name',
+  'firstName',
+  'middleName',
+  'lastName',
+  'nickname',
+  'birthday',
+  'howMet',
+];
 const PLACEHOLDER_PATTERN = /^(?:[-–—?]+|#?n\/a|null)$/i;
 const YES_PATTERN = /^(?:true|yes|y|x|1|ja|wahr)$/i;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d[.,]\d+E\+\d+$/i;
@@ -39,7 +49,13 @@ export function readCsvRow(cells: readonly string[], context: RowContext): ReadR
     if (!cell || (!isKeeperExport && PLACEHOLDER_PATTERN.test(cell))) continue;
     const labelCell = cells[column.labelIndex] ?? '';
     const label = isKeeperExport ? labelCell : labelCell.replace(PRIMARY_MARK_PATTERN, '');
-    values[column.field] ??= cell;
+    const firstCell = (values[column.field] ??= cell);
+    const isFirstUnread = column.field === 'birthday' && !draft.birthday;
+    if (firstCell !== cell && SINGLE_VALUE_FIELDS.includes(column.field) && !isFirstUnread) {
+      draft.warnings.push(
+        `${quoteValue(cell)} was left out: another column already has ${quoteValue(firstCell)}`,
+      );
+    }
     readCell(cell, label || column.headerLabel, column, draft, context);
   }
 
@@ -94,7 +110,11 @@ function readCell(
       }
       break;
     case 'email':
-      for (const value of listItems()) draft.emails.push({ label, value });
+      if (isKeeperExport || cell.includes('@')) {
+        for (const value of listItems()) draft.emails.push({ label, value });
+      } else {
+        draft.warnings.push(`${quoteValue(cell)} was left out: it is not an email address`);
+      }
       break;
     case 'size':
       draft.sizes.push({ label, value: cell });

@@ -1,3 +1,4 @@
+import type { ImportIssue } from '../../domain/contactImport/importedContact';
 import { assertContactCount, READ_PROGRESS_SHARE, type ReadContext } from '../contacts/draftList';
 import type { TextSource } from '../contacts/textSource';
 import { detectCsvLayout } from './detectCsvLayout';
@@ -9,13 +10,16 @@ export interface CsvTable {
   headers: string[];
   /** The non-blank rows below the header, with trimmed cells. */
   rows: CsvRow[];
+  /** The skipped rows that could have been contacts. */
+  issues: ImportIssue[];
 }
 
 /** The share of the progress bar for parsing. Reading the rows takes the rest of the read share. */
 export const PARSE_PROGRESS_SHARE = READ_PROGRESS_SHARE / 2;
 
-/** papaparse recognises an opening quotation mark only directly after the delimiter. */
-const PADDED_QUOTE_PATTERN = /([,;]) {1,8}"(?!")/g;
+/** Excel's `sep=;` line. Its line break stays, so that rows keep their numbers. */
+const DELIMITER_HINT_PATTERN = /^"?sep=."?(?=\n)/;
+const TOTAL_PATTERN = /^(?:(?:grand |sub)?totals?|summe|gesamt)(?:[\s:]+\d{1,5})*:?$/i;
 
 export async function readCsvTable(source: TextSource, { runner }: ReadContext): Promise<CsvTable> {
   const chunks: string[] = [];
@@ -23,20 +27,35 @@ export async function readCsvTable(source: TextSource, { runner }: ReadContext):
     chunks.push(chunk);
     if (runner.isYieldDue()) await runner.yieldNow();
   }
-  const text = chunks.join('').replace(PADDED_QUOTE_PATTERN, '$1"');
-  const { delimiter, headers, firstDataRowNumber } = detectCsvLayout(text);
+  const text = chunks.join('').replace(DELIMITER_HINT_PATTERN, '');
+  const { delimiter, headers, headerRowNumber } = detectCsvLayout(text);
 
   const rows: CsvRow[] = [];
+  const issues: ImportIssue[] = [];
   for (const batch of parseCsvRows(text, delimiter)) {
     for (const row of batch.rows) {
-      if (row.number < firstDataRowNumber) continue;
       const cells = row.cells.map((cell) => cell && unescapeFormula(cell.trim()));
-      const isRepeatedHeader =
-        headers.length > 1 && headers.every((header, index) => header === cells[index]);
-      if (!isRepeatedHeader) rows.push({ ...row, cells });
+      const subject = `Row ${row.number}`;
+      if (row.number < headerRowNumber) {
+        const isTitle = cells.filter(Boolean).length === 1;
+        if (!isTitle) issues.push({ subject, reason: 'Skipped: it is above the headings' });
+      } else if (isTotalRow(cells)) {
+        issues.push({ subject, reason: 'Skipped: it is a total' });
+      } else if (row.number > headerRowNumber && !isRepeatedHeader(cells, headers)) {
+        rows.push({ ...row, cells });
+      }
     }
-    assertContactCount(rows.length);
+    assertContactCount(rows.length + issues.length);
     if (runner.isYieldDue()) await runner.yieldNow(batch.progress * PARSE_PROGRESS_SHARE);
   }
-  return { delimiter, headers, rows };
+  return { delimiter, headers, rows, issues };
+}
+
+function isRepeatedHeader(cells: readonly string[], headers: readonly string[]): boolean {
+  return headers.length > 1 && headers.every((header, index) => header === cells[index]);
+}
+
+/** A word such as "Total", followed only by a few numbers. */
+function isTotalRow(cells: readonly string[]): boolean {
+  return TOTAL_PATTERN.test(cells.join(' ').trim());
 }

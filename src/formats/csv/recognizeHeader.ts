@@ -3,24 +3,27 @@ import { foldText } from '../../domain/text/foldText';
 
 /** Whole headers, as `toHeaderKey` writes them. */
 const KEYS_BY_FIELD: Partial<Record<CsvField, string>> = {
-  name: 'name names fullname displayname contactname anzeigename vollstandigername nom nomcomplet nombre nombrecompleto nome naam',
-  firstName: 'firstname givenname first forename vorname prenom voornaam',
-  middleName: 'middlename additionalname middle weiterevornamen',
+  name: 'name names fullname displayname contactname anzeigename vollstandigername nom nomcomplet nomaafficher nombre nombrecompleto nome nomecompleto nomevisualizzato naam namn navn imieinazwisko lastfirst lastnamefirstname firstlast firstandlastname yourname имя фио 姓名 氏名 名前',
+  firstName: 'firstname givenname first forename vorname prenom voornaam fornamn fornavn imie',
+  middleName:
+    'middlename additionalname middle weiterevornamen deuxiemeprenom segundonombre secondonome middelstenaam tussenvoegsel отчество',
   lastName:
-    'lastname familyname surname last nachname familienname nomdefamille apellido apellidos cognome sobrenome achternaam',
-  nickname: 'nickname nick spitzname surnom apodo',
-  company: 'company companyname organization organisation organizationname firma unternehmen',
+    'lastname familyname surname last nachname familienname nomdefamille apellido apellidos cognome sobrenome achternaam efternamn efternavn etternavn nazwisko фамилия',
+  nickname: 'nickname spitzname surnom apodo soprannome bijnaam',
+  company:
+    'company companyname organization organisation organizationname firma unternehmen societe organizacion empresa societa bedrijf',
   birthday:
-    'birthday birthdays birthdate dateofbirth dob bday born geburtstag geburtsdatum datedenaissance anniversaire cumpleanos fechadenacimiento datadinascita compleanno aniversario verjaardag geboortedatum',
-  birthDay: 'dayofbirth',
-  birthMonth: 'birthmonth monthofbirth month geburtsmonat monat',
-  birthYear: 'birthyear yearofbirth geburtsjahr',
+    'birthday birthdays birthdate dateofbirth dob bday born geburtstag geburtsdatum datedenaissance anniversaire cumpleanos fechadenacimiento datadinascita compleanno aniversario verjaardag geboortedatum geb gebdatum geboren naissance datadenascimento fodelsedag fodselsdag urodziny dataurodzenia деньрождения датарождения 生日 誕生日 生年月日',
+  birthDay: 'dayofbirth birthdayday',
+  birthMonth: 'birthmonth birthdaymonth monthofbirth month geburtsmonat monat mois mes',
+  birthYear: 'birthyear birthdayyear yearofbirth geburtsjahr anneedenaissance',
   isYearKnown: 'yearmatter',
-  yearlyDate: 'anniversary weddinganniversary weddingday nameday jahrestag hochzeitstag namenstag',
+  yearlyDate:
+    'anniversary weddinganniversary weddingday nameday jahrestag hochzeitstag namenstag anniversairedemariageoufete anniversario',
   circles:
-    'circle circles group groups groupmembership labels tag tags category categories kategorie kategorien gruppe gruppen',
+    'circle circles group groups groupmembership labels tag tags category categories kategorie kategorien gruppe gruppen categorias categorie categorieen',
   notes:
-    'note notes comment comments remarks description notiz notizen bemerkung bemerkungen notas',
+    'note notes comment comments remarks description notiz notizen bemerkung bemerkungen notas remarques notities заметки 备注',
   howMet: 'howwemet howmet',
   interests: 'interests hobby hobbies interessen',
   giftIdeas: 'giftidea giftideas geschenkideen',
@@ -44,10 +47,23 @@ const FIELDS_BY_WORD: [pattern: RegExp, field: CsvField | null][] = [
     'birthday',
   ],
   [/phonetic|\b(?:type?|name|code|birth|format|status|opt|verified|extension)\b|geburts/, null],
-  [/\be ?mail|^mail\b|courriel|correo/, 'email'],
-  [/phone|telefon|mobil|\b(?:cell|tel|fax|pager|handy|movil|portable|whatsapp)\b/, 'phone'],
-  [/\b(?:city|town|ort|wohnort|stadt|ville|ciudad|citta|cidade|woonplaats)\b/, 'city'],
-  [/\b(?:country|land|pays|pais|paese)\b/, 'country'],
+  // Outlook's address type and display name, in its other languages.
+  [/\b(?:tipo|mailtype?|nom|nombre|nome)\b|naam\b|anzeigename|boite postale|buzon/, null],
+  // Another person's details, or a record of sent mail.
+  [/\b(?:spouse|partner|wife|husband|emergency|last|sent)\b/, null],
+  [
+    /\be ?mail|^mail\b|courriel|correo|adresse de (?:messagerie|courrier)|adresse electronique|posta elettronica|e post|почта|邮箱/,
+    'email',
+  ],
+  [
+    /phone|telefo|mobil|handy|telecopie|\b(?:cell|cellulare|celular|tel|fax|pager|movil|portable|whatsapp)\b|телефон|电话|電話|手机/,
+    'phone',
+  ],
+  [
+    /\b(?:city|town|ort|wohnort|stadt|ville|ciudad|citta|cidade|plaats|woonplaats|miasto)\b|город|城市/,
+    'city',
+  ],
+  [/\b(?:country|land|pays|pais|paese|nazione|kraj)\b|страна|国家/, 'country'],
 ];
 
 /** Google's numbered columns, such as "Phone 1 - Value". Keeper's own export adds two kinds. */
@@ -67,7 +83,8 @@ const LABELED_KINDS = ['phone', 'e mail', 'email', 'address', 'event', 'one off 
 
 const MAX_HEADER_LENGTH = 60;
 const PARENTHESES_PATTERN = /\([^)]*\)/g;
-const SEPARATOR_PATTERN = /[^a-z\d]+/g;
+/** Anything but a digit or a Latin, Cyrillic, Japanese or Chinese letter. */
+const SEPARATOR_PATTERN = /[^a-z\d\u0400-\u04ff\u3040-\u9fff]+/g;
 
 function toWords(header: string): string {
   return foldText(header).replace(SEPARATOR_PATTERN, ' ').trim();
@@ -75,7 +92,10 @@ function toWords(header: string): string {
 
 /** "Date of birth (DD/MM)" and "date_of_birth" both become "dateofbirth". */
 export function toHeaderKey(header: string): string {
-  return toWords(header.replace(PARENTHESES_PATTERN, '')).replaceAll(' ', '');
+  return toWords(header.slice(0, MAX_HEADER_LENGTH).replace(PARENTHESES_PATTERN, '')).replaceAll(
+    ' ',
+    '',
+  );
 }
 
 /** Recognises one header alone. `recognizeColumns` settles those that depend on other headers. */

@@ -1,6 +1,6 @@
 import ICAL from 'ical.js';
 
-/** One property, unfolded. `name` is in lower case, without its group. */
+/** One property, unfolded. `name` is in lower case, without its group, and empty if malformed. */
 export interface ContentLine {
   name: string;
   text: string;
@@ -12,10 +12,16 @@ export interface RawCard {
   isComplete: boolean;
 }
 
-const PROPERTY_NAME_PATTERN = /^(?:[\w-]+\.)?([\w-]+)[;:]/;
+const PROPERTY_NAME_PATTERN = /^(?:[\w-]+\.)?([\w-]+)(?:[;:]|\(CHARSET=)/;
 const QUOTED_PRINTABLE_HEADER_PATTERN = /^[^:]*[;=]QUOTED-PRINTABLE/i;
 const BEGIN_PATTERN = /BEGIN:\s*VCARD\s*$/i;
 const END_PATTERN = /^END:\s*VCARD/i;
+/** Starts a card whose BEGIN is missing. */
+const FIRST_PROPERTY_PATTERN = /^(?:VERSION:[234]\.\d|F?N[;:])/;
+/** A line of a note such as "Email: only at work". */
+const CAPTION_PATTERN = /^[A-Z]?[a-z]+: /;
+/** Properties whose values have no line breaks, so that a malformed line is no part of them. */
+const SINGLE_LINE_NAMES = new Set(['', 'version', 'prodid', 'uid', 'rev', 'tel', 'email', 'bday']);
 
 function isPropertyName(name: string): boolean {
   const { vcard, vcard3 } = ICAL.design;
@@ -25,6 +31,12 @@ function isPropertyName(name: string): boolean {
     name in vcard3.property ||
     name === 'deathdate'
   );
+}
+
+/** Whether `text` follows a line break that the writer failed to escape in `lastLine`. */
+function isContinuation(text: string, name: string, lastLine: ContentLine): boolean {
+  if (lastLine.name === 'note') return !isPropertyName(name) || CAPTION_PATTERN.test(text);
+  return name === '' && text !== '' && !SINGLE_LINE_NAMES.has(lastLine.name);
 }
 
 /**
@@ -39,6 +51,8 @@ export class CardSplitter {
   private partialLine = '';
   private hasSoftLineBreak = false;
   private isInAgentCard = false;
+  /** The whitespace before every line of an indented card. */
+  private indentation = '';
 
   /** Returns the cards that `text` completes. */
   write(text: string): RawCard[] {
@@ -56,10 +70,19 @@ export class CardSplitter {
     return this.cards.splice(0);
   }
 
-  private addLine(text: string): void {
+  private addLine(rawText: string): void {
     const { lines, lastLine } = this;
+    // The first property of a card cannot be a continuation, so its whitespace is indentation.
+    if (!lastLine) this.indentation = rawText.slice(0, rawText.length - rawText.trimStart().length);
+    const isIndented = this.indentation !== '' && rawText.startsWith(this.indentation);
+    const text = isIndented ? rawText.slice(this.indentation.length) : rawText;
     if (!lines) {
-      if (BEGIN_PATTERN.test(text)) this.lines = [];
+      if (BEGIN_PATTERN.test(text)) {
+        this.lines = [];
+      } else if (FIRST_PROPERTY_PATTERN.test(text)) {
+        this.lines = [];
+        this.addUnfoldedLine(text, this.lines);
+      }
     } else if (this.isInAgentCard) {
       this.isInAgentCard = !END_PATTERN.test(text);
     } else if (lastLine && this.hasSoftLineBreak && !END_PATTERN.test(text)) {
@@ -73,7 +96,7 @@ export class CardSplitter {
 
   private addUnfoldedLine(text: string, lines: ContentLine[]): void {
     const { lastLine } = this;
-    const name = PROPERTY_NAME_PATTERN.exec(text)?.[1]?.toLowerCase();
+    const name = PROPERTY_NAME_PATTERN.exec(text)?.[1]?.toLowerCase() ?? '';
     if (name === 'end' && END_PATTERN.test(text)) {
       this.closeCard(true);
       // Files joined without a line break have END and BEGIN on one line.
@@ -84,12 +107,13 @@ export class CardSplitter {
       if (this.isInAgentCard) return;
       this.closeCard(false);
       this.lines = [];
-    } else if (name === undefined || (lastLine?.name === 'note' && !isPropertyName(name))) {
-      if (lastLine && (text !== '' || lastLine.name === 'note')) lastLine.text += `\n${text}`;
-    } else {
+    } else if (lastLine && isContinuation(text, name, lastLine)) {
+      lastLine.text += `\n${text}`;
+    } else if (text !== '') {
       const isQuotedPrintable = QUOTED_PRINTABLE_HEADER_PATTERN.test(text);
       this.lastLine = { name, text: isQuotedPrintable ? this.consumeSoftLineBreak(text) : text };
       lines.push(this.lastLine);
+      this.isInAgentCard = name === 'agent' && BEGIN_PATTERN.test(text);
     }
   }
 

@@ -28,22 +28,45 @@ const HAS_BARE_PARAMETER_PATTERN = /^[^:"]*;[^=;:"]*[;:]/;
 const BARE_PARAMETER_PATTERN = /;([^=;]*)(?=;|$)/g;
 /** A quoted parameter can contain a colon, and the other two mark a value that needs decoding. */
 const COMPLEX_LINE_PATTERN = /\\|^[^:]*(?:"|QUOTED-PRINTABLE)/i;
+/** Samsung writes a custom label as `TEL;X-CUSTOM(CHARSET=UTF-8,ENCODING=QUOTED-PRINTABLE,=41):`. */
+const SAMSUNG_LABEL_PATTERN =
+  /^([^:]*;)X-CUSTOM\(CHARSET=UTF-8,ENCODING=QUOTED-PRINTABLE,([^):]*)\)/i;
+const PARAMETER_DELIMITER_PATTERN = /[;:,="]/g;
+const BASE64_ENCODING_PATTERN = /^(?:b|base64)$/i;
 const MAX_CACHED_HEADER_COUNT = 200;
+/** ical.js takes quadratic time in the number of parameters. */
+const MAX_HEADER_LENGTH = 1024;
+/** Far above every limit on a value, even in quoted-printable, so the cut is always reported. */
+const MAX_TEXT_LINE_LENGTH = 256 * 1024;
 
 const emptyPropertiesByHeader = new Map<string, VCardProperty>();
 
-/**
- * Throws when ical.js cannot parse the line, or when the line's CHARSET is unsupported. A file
- * repeats a few headers, such as `TEL;TYPE=CELL:`, so each is parsed once for all plain values.
- */
+/** Throws when the line is malformed, or when its CHARSET is unsupported. */
 export function parseProperty({ name, text }: ContentLine): VCardProperty {
+  if (name === 'photo') return parseText(name, text);
+  const property = parseText(name, text.slice(0, MAX_TEXT_LINE_LENGTH));
+  const { encoding, charset } = property.parameters;
+  if (encoding === undefined || !BASE64_ENCODING_PATTERN.test(encoding)) return property;
+  const bytes = Uint8Array.from(atob(property.value), (character) => character.charCodeAt(0));
+  const values = splitValue(name, new TextDecoder(charset).decode(bytes));
+  return { ...property, value: values[0] ?? '', values };
+}
+
+/** A file repeats a few headers, such as `TEL;TYPE=CELL:`, so each is parsed only once. */
+function parseText(name: string, text: string): VCardProperty {
   const valueIndex = text.indexOf(':') + 1;
+  if ((valueIndex || text.length) > MAX_HEADER_LENGTH) {
+    throw new Error(`The header of ${name} is longer than ${MAX_HEADER_LENGTH} characters`);
+  }
   if (valueIndex === 0 || COMPLEX_LINE_PATTERN.test(text)) return parseLine(text);
   const { types, group, parameters } = parseHeader(text.slice(0, valueIndex));
-  const separator = VALUE_SEPARATORS.get(name);
-  const value = text.slice(valueIndex);
-  const values = separator ? value.split(separator) : [value];
+  const values = splitValue(name, text.slice(valueIndex));
   return { value: values[0] ?? '', values, types, group, parameters };
+}
+
+function splitValue(name: string, value: string): string[] {
+  const separator = VALUE_SEPARATORS.get(name);
+  return separator ? value.split(separator) : [value];
 }
 
 function parseHeader(header: string): VCardProperty {
@@ -56,7 +79,10 @@ function parseHeader(header: string): VCardProperty {
 }
 
 function parseLine(line: string): VCardProperty {
-  const standardLine = nameBareParameters(line).replaceAll('\\\\', ESCAPED_BACKSLASH_MARKER);
+  const standardLine = nameBareParameters(decodeSamsungLabel(line)).replaceAll(
+    '\\\\',
+    ESCAPED_BACKSLASH_MARKER,
+  );
   const property = ICAL.parse.property(standardLine, VCARD_DESIGN) as JCardProperty;
   const parameters = property[1];
   const firstValue = property[3];
@@ -66,6 +92,13 @@ function parseLine(line: string): VCardProperty {
     values = values.map((value) => decodeQuotedPrintable(value, parameters.charset));
   }
   return { value: values[0] ?? '', values, types, group: parameters.group, parameters };
+}
+
+function decodeSamsungLabel(line: string): string {
+  return line.replace(SAMSUNG_LABEL_PATTERN, (_, prefix: string, encodedLabel: string) => {
+    const label = decodeQuotedPrintable(encodedLabel, 'utf-8');
+    return `${prefix}TYPE=X-${label.replace(PARAMETER_DELIMITER_PATTERN, ' ')}`;
+  });
 }
 
 /** vCard 2.1 writes `TEL;CELL:` for `TEL;TYPE=CELL:`. */

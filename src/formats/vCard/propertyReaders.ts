@@ -1,4 +1,5 @@
 import type { DraftDate } from '../../domain/contactImport/contactDraft';
+import { quoteValue } from '../../domain/contactImport/valueLimiter';
 import type { CalendarDate } from '../../domain/dates/calendarDate';
 import type { CollectedDraft } from '../contacts/collectedDraft';
 import { KEEPER_PRODUCT_ID } from '../contacts/contactSerializer';
@@ -83,10 +84,15 @@ const readAndroidRow: PropertyReader = (
 
 const READERS: Record<string, PropertyReader> = {
   fn: ({ value }, { draft }) => {
-    draft.name ||= value.trim();
+    const name = value.trim();
+    draft.name ||= name;
+    if (name && name !== draft.name) {
+      draft.warnings.push(`The card’s other name ${quoteValue(name)} was left out`);
+    }
   },
   n: ({ values: [familyName, givenName, middleName] }, card) => {
-    card.structuredName ||= joinNameParts([givenName, middleName, familyName]);
+    // A comma separates several names in one component.
+    card.structuredName ||= joinNameParts([givenName, middleName, familyName].join(',').split(','));
   },
   org: ({ value }, { draft }) => {
     draft.company ||= value.trim();

@@ -15,6 +15,10 @@ const UNSUPPORTED_DETAILS = new Map([
   ['x-socialprofile', 'social profiles'],
   ['related', 'related people'],
   ['x-abrelatednames', 'related people'],
+  ['x-spouse', 'related people'],
+  ['x-ms-spouse', 'related people'],
+  ['label', 'street addresses'],
+  ['x-altbday', 'birthdays in other calendars'],
 ]);
 
 /** Properties are parsed one at a time, so a malformed line costs only that line. */
@@ -45,6 +49,8 @@ export function readCard(
     if (readProperty) {
       const property = tryParseProperty(line, draft.warnings);
       if (property) readProperty(property, card);
+    } else if (line.name === '') {
+      draft.warnings.push(formatUnreadableLineWarning(line));
     } else {
       const detailName = UNSUPPORTED_DETAILS.get(line.name);
       if (detailName && !line.text.endsWith(':')) unsupportedDetailNames.add(detailName);
@@ -64,7 +70,11 @@ function tryParseProperty(line: ContentLine, warnings: string[]): VCardProperty 
   try {
     return parseProperty(line);
   } catch {
-    warnings.push(`The line ${quoteValue(line.text)} was left out: it could not be read`);
+    warnings.push(formatUnreadableLineWarning(line));
     return null;
   }
+}
+
+function formatUnreadableLineWarning({ text }: ContentLine): string {
+  return `The line ${quoteValue(text)} was left out: it could not be read`;
 }

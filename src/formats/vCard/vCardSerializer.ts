@@ -14,10 +14,13 @@ type Parameters = Record<string, string>;
 /** vCard 3.0 has no form for a date without a year. Apple and Google use this leap year instead. */
 const OMITTED_YEAR = 1604;
 const BASE64_LINE_PATTERN = /.{1,74}/g;
-const TYPES_BY_LABEL = new Map([
-  ['Mobile', 'CELL'],
+const EMAIL_TYPES_BY_LABEL = new Map([
   ['Home', 'HOME'],
   ['Work', 'WORK'],
+]);
+const PHONE_TYPES_BY_LABEL = new Map([
+  ...EMAIL_TYPES_BY_LABEL,
+  ['Mobile', 'CELL'],
   ['Fax', 'FAX'],
   ['Pager', 'PAGER'],
 ]);
@@ -102,9 +105,13 @@ function createAddressLine({ city, country }: Person): string {
 }
 
 /** A label without a standard TYPE goes in an X-ABLabel, which `group` links to the value. */
-function createLabeledLines(name: string, { label, value }: LabeledValue, group: string): string {
+function createLabeledLines(
+  name: 'tel' | 'email',
+  { label, value }: LabeledValue,
+  group: string,
+): string {
   if (label === '') return createLine(name, value);
-  const type = TYPES_BY_LABEL.get(label);
+  const type = (name === 'tel' ? PHONE_TYPES_BY_LABEL : EMAIL_TYPES_BY_LABEL).get(label);
   if (type) return createLine(name, value, { type });
   return createLine(name, value, { group }) + createLine('x-ablabel', label, { group });
 }
