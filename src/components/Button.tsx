@@ -50,7 +50,13 @@ export function Button({
       onPress={onPress}
       disabled={isDisabled}
       hitSlop={isCompact ? (MIN_TOUCH_SIZE - COMPACT_HEIGHT) / 2 : undefined}
-      style={[styles.button, isCompact && styles.compact, styles[variant], style]}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        isCompact && icon && styles.compactWithIcon,
+        styles[variant],
+        style,
+      ]}
     >
       {icon && <Icon icon={icon} color={color} size={isCompact ? 16 : 20} />}
       <Text
@@ -77,7 +83,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingVertical: 6,
     borderRadius: radii.full,
   },
-  compact: { minHeight: COMPACT_HEIGHT, gap: 6, paddingHorizontal: 14 },
+  compact: { minHeight: COMPACT_HEIGHT, paddingHorizontal: 14 },
+  compactWithIcon: { gap: spacing.xs, paddingHorizontal: spacing.md },
   title: { flexShrink: 1 },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },

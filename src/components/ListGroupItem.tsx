@@ -23,7 +23,7 @@ export function ListGroupItem({
 }: ListGroupItemProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.item, isFirst && styles.first, isLast && styles.last]}>
+    <View style={[styles.item, isFirst ? styles.first : styles.overlap, isLast && styles.last]}>
       {children}
       {!isFirst && <View style={[styles.divider, { left: dividerInset }]} />}
     </View>
@@ -39,10 +39,12 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRightWidth: 1,
   },
   first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  // Overlaps the previous row, so that a fractional row offset leaves no seam between the two.
+  overlap: { marginTop: -1, paddingTop: 1 },
   last: {
     borderBottomWidth: 1,
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },
-  divider: { position: 'absolute', top: 0, right: 0, height: 1, backgroundColor: colors.border },
+  divider: { position: 'absolute', top: 1, right: 0, height: 1, backgroundColor: colors.border },
 }));

@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
-  besideAction: { flex: 1, paddingRight: spacing.sm },
+  besideAction: { flex: 1, paddingRight: spacing.md },
   text: { flex: 1, gap: 1 },
   rowWithAction: { flexDirection: 'row' },
   action: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },

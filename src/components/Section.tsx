@@ -9,11 +9,14 @@ export function Section({
   ...headerProps
 }: SectionHeaderProps & { children: ReactNode }): ReactElement {
   return (
-    <View>
+    <View style={styles.section}>
       <SectionHeader {...headerProps} />
       <View style={styles.content}>{children}</View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  section: { paddingTop: spacing.xs },
+  content: { gap: spacing.md },
+});

@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginBottom: spacing.xs,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, paddingVertical: spacing.xs },
   // Cancels the button's padding, so that its text aligns with the screen edge.
   action: { marginRight: -spacing.sm },
 });

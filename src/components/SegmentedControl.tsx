@@ -56,15 +56,15 @@ const useStyles = createStylesHook(({ colors, scheme }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     padding: 3,
-    borderRadius: radii.field,
+    borderRadius: radii.featuredCard,
     backgroundColor: colors.surfaceMuted,
   },
   segment: {
     flexGrow: 1,
     minHeight: 36,
     justifyContent: 'center',
-    paddingHorizontal: 8,
-    borderRadius: radii.field - 3,
+    paddingHorizontal: 10,
+    borderRadius: radii.featuredCard - 3,
   },
   selected: {
     backgroundColor: scheme === 'dark' ? colors.background : colors.surface,

@@ -42,7 +42,13 @@ export function TopBar({
       </View>
       <View style={styles.title}>
         {typeof title === 'string' ? (
-          <Text variant="bodyStrong" role="heading" isCentered numberOfLines={2}>
+          <Text
+            variant="bodyStrong"
+            role="heading"
+            isCentered
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
             {title}
           </Text>
         ) : (

@@ -28,7 +28,7 @@ export type TextVariant = keyof typeof typography;
  * the platforms' own do. Captions sit in fixed-size chrome such as the tab bar.
  */
 export const MAX_FONT_SCALES: Record<TextVariant, number> = {
-  largeTitle: 1.4,
+  largeTitle: 1.25,
   title: 1.4,
   heading: 1.6,
   body: 2,

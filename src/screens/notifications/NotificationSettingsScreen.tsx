@@ -33,7 +33,7 @@ export function NotificationSettingsScreen({
     <Screen>
       <TopBar onBack={navigation.goBack} />
       <ScrollContent>
-        <LargeTitle title="Reminders" />
+        <LargeTitle title="Notifications" />
         <ListGroup>
           <SwitchRow
             title="Daily reminder"
