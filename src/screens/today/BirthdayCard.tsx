@@ -14,6 +14,7 @@ import { getMoments } from '../../domain/data/appData';
 import type { Person } from '../../domain/people/person';
 import { useStoreState } from '../../store/storeContext';
 import { spacing } from '../../theme/metrics';
+import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import { usePersonLocalTime } from '../locations/usePersonLocalTime';
 import { BirthdayActions } from './BirthdayActions';
 import { Confetti } from './Confetti';
@@ -30,6 +31,7 @@ export const BirthdayCard = memo(function BirthdayCard({
   description,
 }: BirthdayCardProps): ReactElement {
   const navigation = useNavigation();
+  const isStacked = useIsNarrowLayout();
   const localTime = usePersonLocalTime(person);
   const isContactedToday = useStoreState(
     ({ data, today }) => getLastContactDate(person, getMoments(data, person.id), today) === today,
@@ -44,12 +46,12 @@ export const BirthdayCard = memo(function BirthdayCard({
       <Touchable
         label={[person.name, ...details].join(', ')}
         onPress={() => navigation.navigate('PersonDetail', { personId: person.id })}
-        style={styles.person}
+        style={isStacked ? styles.stackedPerson : styles.person}
       >
         <Avatar person={person} size={60} ringWidth={3} />
-        <View style={styles.text}>
+        <View style={!isStacked && styles.text}>
           <Text variant="heading">{person.name}</Text>
-          <Text variant="secondary">{details.join(' · ')}</Text>
+          <Text variant="secondary">{details.join(isStacked ? '\n' : ' · ')}</Text>
         </View>
       </Touchable>
       {giftIdeasText !== '' && (
@@ -65,8 +67,9 @@ export const BirthdayCard = memo(function BirthdayCard({
 });
 
 const styles = StyleSheet.create({
-  card: { gap: 10, padding: 14, overflow: 'hidden' },
-  person: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  card: { gap: spacing.md, overflow: 'hidden' },
+  person: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedPerson: { alignItems: 'flex-start', gap: spacing.sm },
   // Keeps the text clear of the confetti.
-  text: { flex: 1, paddingRight: spacing.screen },
+  text: { flex: 1, gap: 2, paddingRight: spacing.screen },
 });

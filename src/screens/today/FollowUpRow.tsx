@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactElement } from 'react';
 
-import { IconButton } from '../../components/IconButton';
+import { Button } from '../../components/Button';
 import { countDaysBetween } from '../../domain/dates/calendarDate';
 import { formatDaysAgo } from '../../domain/formatting/durations';
 import type { DueFollowUp } from '../../domain/today/listDueFollowUps';
@@ -22,11 +22,12 @@ export const FollowUpRow = memo(function FollowUpRow({
       person={person}
       subtitle={daysAgo === 0 ? text : `${text} · due ${formatDaysAgo(daysAgo)}`}
       action={
-        <IconButton
+        <Button
+          title="Done"
           icon={Check}
           label={`Done: ${text}`}
-          color="accent"
-          isOutlined
+          variant="tonal"
+          isCompact
           onPress={() => completeFollowUp(store, person.id, followUpId)}
         />
       }

@@ -16,6 +16,7 @@ export const MissedBirthdayRow = memo(function MissedBirthdayRow({
     <PersonTaskRow
       person={person}
       subtitle={`Birthday ${daysAgoText}`}
+      isTimeUnderAction
       action={<RecordContactButton person={person} />}
     />
   );

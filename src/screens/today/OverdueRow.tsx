@@ -28,6 +28,7 @@ export const OverdueRow = memo(function OverdueRow({
       person={person}
       subtitle={formatDueStatus(daysUntilDue)}
       subtitleColor="warning"
+      isTimeUnderAction
       onLongPress={() => onSnooze(person)}
       action={
         isSnoozeMode ? (

@@ -2,12 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 import type { Person } from '../../domain/people/person';
+import { spacing } from '../../theme/metrics';
+import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import { usePersonLocalTime } from '../locations/usePersonLocalTime';
 import { IconLine } from './IconLine';
+import { LocalTimeCaption } from './LocalTimeCaption';
 
 interface PersonTaskRowProps extends Pick<
   ListRowProps,
@@ -15,26 +19,49 @@ interface PersonTaskRowProps extends Pick<
 > {
   person: Person;
   subtitle: string;
+  /** Keeps the row at two lines. It needs an `action` that is as wide as the local time. */
+  isTimeUnderAction?: boolean;
 }
 
 /** A row for someone to contact now. It shows their local time and opens their profile. */
-export function PersonTaskRow({ person, ...rowProps }: PersonTaskRowProps): ReactElement {
+export function PersonTaskRow({
+  person,
+  action,
+  isTimeUnderAction = false,
+  ...rowProps
+}: PersonTaskRowProps): ReactElement {
   const navigation = useNavigation();
   const localTime = usePersonLocalTime(person);
+  const isNarrow = useIsNarrowLayout();
   const labelParts = [person.name, rowProps.subtitle];
   if (localTime) labelParts.push(`${localTime.timeText} in ${localTime.locationName}`);
   if (localTime?.isNight) labelParts.push('night there');
+  const hasActionColumn = localTime !== null && isTimeUnderAction && !isNarrow;
   return (
     <ListRow
       {...rowProps}
       title={person.name}
       label={labelParts.join(', ')}
       leading={<Avatar person={person} />}
+      action={
+        hasActionColumn ? (
+          <View style={styles.actionColumn}>
+            {action}
+            <LocalTimeCaption localTime={localTime} />
+          </View>
+        ) : (
+          action
+        )
+      }
       onPress={() => navigation.navigate('PersonDetail', { personId: person.id })}
     >
-      {localTime && (
+      {localTime && !hasActionColumn && (
         <IconLine icon={localTime.isNight ? Moon : Clock} text={`${localTime.timeText} there`} />
       )}
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  actionColumn: { alignItems: 'center', gap: 2, paddingTop: 10, paddingBottom: spacing.sm },
+});

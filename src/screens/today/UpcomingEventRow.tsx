@@ -37,7 +37,7 @@ export const UpcomingEventRow = memo(function UpcomingEventRow(
   return (
     <ListRow
       title={person.name}
-      subtitle={`${description} · ${daysUntilText}`}
+      subtitle={person.isDeceased ? description : `${description} · ${daysUntilText}`}
       label={labelParts.filter(Boolean).join(', ')}
       leading={<DateBadge date={date} />}
       trailing={!isNarrow && <Avatar person={person} size={36} />}
