@@ -39,6 +39,15 @@ async function swipeMoment(page: Page): Promise<void> {
   await findControl(page, 'Delete Long catch-up').waitFor();
 }
 
+/** Zooms with a double tap, and then drags the photo with the pointer. */
+async function zoomPhoto(page: Page): Promise<void> {
+  await createSteps('Amara Okafor', 'View photo')(page);
+  await page.getByLabel('Photo of Amara Okafor').dblclick({ delay: 20 });
+  await page.mouse.down();
+  await page.mouse.move(320, 520, { steps: 16 });
+  await page.mouse.up();
+}
+
 const LARGE_TEXT = { width: 320, fontScale: 2 };
 
 export const SCENARIOS: Scenario[] = [
@@ -53,6 +62,7 @@ export const SCENARIOS: Scenario[] = [
   { name: 'person-detail-arabic-name', width: 430, run: createSteps('ليلى حسن') },
   { name: 'person-detail-large-text', ...LARGE_TEXT, run: createSteps(FULL_PROFILE_NAME) },
   { name: 'person-detail-large-text-cards', ...LARGE_TEXT, run: createScrollSteps(900) },
+  { name: 'person-detail-large-text-lists', ...LARGE_TEXT, run: createScrollSteps(2050) },
   { name: 'person-detail-menu', run: createSteps(FULL_PROFILE_NAME, 'More actions') },
   {
     name: 'person-detail-confirm-delete',
@@ -73,6 +83,7 @@ export const SCENARIOS: Scenario[] = [
   { name: 'person-detail-gift-idea', run: createSteps(FULL_PROFILE_NAME, 'Chalk bag') },
   { name: 'person-detail-choose-number', run: createSteps(FULL_PROFILE_NAME, 'Call') },
   { name: 'person-detail-photo', run: createSteps('Amara Okafor', 'View photo') },
+  { name: 'person-detail-photo-zoomed', run: zoomPhoto },
   { name: 'person-detail-photo-missing', run: createSteps('Dylan Price', 'View photo') },
   { name: 'timeline-typical', run: createScrollSteps(400, 'Timeline') },
   { name: 'timeline-empty', run: createSteps('Quentin', 'Timeline') },

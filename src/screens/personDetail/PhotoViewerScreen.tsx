@@ -1,23 +1,21 @@
 import { StatusBar } from 'expo-status-bar';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { type ReactElement, useState } from 'react';
-import { Image, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/Button';
 import { usePhotoUri } from '../../components/photoUriContext';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { StatusView } from '../../components/StatusView';
-import { TOP_BAR_HEIGHT, TopBar } from '../../components/TopBar';
+import { TopBar } from '../../components/TopBar';
 import { useStoreState } from '../../store/storeContext';
 import { ThemeContext, THEMES } from '../../theme/theme';
 import type { ScreenProps } from '../routes';
+import { ZoomablePhoto } from './ZoomablePhoto';
 
 /** Dark in both schemes, as photo viewers are. */
 export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewer'>): ReactElement {
   const { personId } = route.params;
-  const { bottom } = useSafeAreaInsets();
   const person = useStoreState(({ data }) => data.people.get(personId));
   const uri = usePhotoUri(person?.photoUri ?? null);
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
@@ -28,14 +26,10 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
       <Screen>
         <TopBar backButton="close" title={person?.name} onBack={() => navigation.goBack()} />
         {person && uri !== null && !hasLoadFailed ? (
-          <Image
-            source={{ uri }}
-            alt={`Photo of ${person.name}`}
-            accessibilityLabel={`Photo of ${person.name}`}
-            resizeMode="contain"
-            accessibilityIgnoresInvertColors
+          <ZoomablePhoto
+            uri={uri}
+            label={`Photo of ${person.name}`}
             onError={() => setHasLoadFailed(true)}
-            style={[styles.photo, { marginBottom: bottom + TOP_BAR_HEIGHT }]}
           />
         ) : (
           <ScrollContent>
@@ -57,5 +51,3 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
     </ThemeContext>
   );
 }
-
-const styles = StyleSheet.create({ photo: { flex: 1, width: '100%' } });

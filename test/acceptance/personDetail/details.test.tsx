@@ -36,10 +36,7 @@ test('tapping a card opens Person Editor with its value', async () => {
 });
 
 test.each([
-  [
-    { lastContactAt: '2026-12-02' },
-    'overdue 10 days, Talked 6 weeks ago, Every 30 days, Default interval',
-  ],
+  [{ lastContactAt: '2026-12-02' }, 'overdue 10 days, Talked 6 weeks ago, Every 30 days (default)'],
   [
     { lastContactAt: '2027-01-04', contactIntervalDays: 7 },
     'due today, Talked 7 days ago, Every 7 days, Set for Mara',

@@ -41,7 +41,7 @@ export function AddDetailsRow({ person, onAdd }: AddDetailsRowProps): ReactEleme
         onPress={() => setIsMenuOpen(true)}
         style={styles.row}
       >
-        <IconBadge icon={Plus} />
+        <IconBadge icon={Plus} tint="orange" />
         <View style={styles.text}>
           <Text variant="bodyStrong">{TITLE}</Text>
           <Text variant="secondary">

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../../components/localeContext';
 import { Text } from '../../../components/Text';
@@ -30,7 +30,7 @@ export function BirthdayCard({ person, birthday }: BirthdayCardProps): ReactElem
         {headline}
       </Text>
       {lines.length > 0 && (
-        <View>
+        <View style={styles.lines}>
           {lines.map((line) => (
             <Text key={line} variant="secondary">
               {line}
@@ -41,3 +41,6 @@ export function BirthdayCard({ person, birthday }: BirthdayCardProps): ReactElem
     </DetailCard>
   );
 }
+
+// Aligns the lines with those of the card beside this one.
+const styles = StyleSheet.create({ lines: { marginTop: 'auto' } });

@@ -29,8 +29,7 @@ export function ContactStatusCard({ person }: { person: Person }): ReactElement 
   const headline = daysUntilDue === null ? 'No reminders' : formatDueStatus(daysUntilDue);
 
   const lines = [describeLastContact(lastContactDate, today)];
-  if (daysUntilDue !== null) lines.push(formatContactInterval(interval.days));
-  lines.push(person.isArchived ? 'Paused while archived' : describeSource(interval, person));
+  lines.push(...describeInterval(interval, person));
   if (isSnoozed && daysUntilDue !== null && person.snoozedUntil !== null) {
     lines.unshift(`Snoozed until ${formatShortDate(person.snoozedUntil, today)}`);
   }
@@ -65,7 +64,11 @@ function describeLastContact(date: CalendarDate | null, today: CalendarDate): st
   return `Talked ${formatDaysAgo(Math.max(0, countDaysBetween(date, today)))}`;
 }
 
-function describeSource({ source }: ContactInterval, person: Person): string {
-  if (source === 'default') return 'Default interval';
-  return source === 'person' ? `Set for ${getShortName(person)}` : `From ${source.name}`;
+/** Returns the lines that state the interval and where it comes from. */
+function describeInterval({ days, source }: ContactInterval, person: Person): string[] {
+  if (person.isArchived) return ['Paused while archived'];
+  if (source === 'default') return [`${formatContactInterval(days)} (default)`];
+  const sourceText =
+    source === 'person' ? `Set for ${getShortName(person)}` : `From ${source.name}`;
+  return days === null ? [sourceText] : [formatContactInterval(days), sourceText];
 }

@@ -106,5 +106,5 @@ export const DetailsTab = memo(function DetailsTab({
 });
 
 const styles = StyleSheet.create({
-  cards: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingTop: spacing.xs },
+  cards: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingTop: spacing.sm },
 });

@@ -14,7 +14,7 @@ const COLLAPSED_ROW_COUNT = 3;
 interface EditableListCardProps<Item> {
   section: DetailSection;
   items: readonly Item[];
-  renderItem: (item: Item) => ReactElement;
+  renderItem: (item: Item, index: number) => ReactElement;
   addLabel: string;
   onAdd: () => void;
   /** Shown after the rows. */
@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
     marginRight: -14,
     marginBottom: -spacing.sm,
   },
-  label: { flex: 1 },
+  label: { flex: 1, paddingVertical: 14 },
   toggle: { alignSelf: 'flex-start', marginLeft: -spacing.sm, marginBottom: spacing.xs },
 });

@@ -46,7 +46,7 @@ export function FollowUpForm({ personId, followUp, onClose }: FollowUpFormProps)
         render={({ field, fieldState }) => (
           <TextField
             label="What to bring up"
-            placeholder="Ask how the interview went"
+            placeholder="Ask about…"
             value={field.value}
             onChangeText={field.onChange}
             error={fieldState.error?.message}

@@ -53,7 +53,7 @@ export function GiftIdeaForm({ personId, giftIdea, onClose }: GiftIdeaFormProps)
         render={({ field, fieldState }) => (
           <TextField
             label="Idea"
-            placeholder="Something they mentioned"
+            placeholder="A book, tickets…"
             value={field.value}
             onChangeText={field.onChange}
             error={fieldState.error?.message}

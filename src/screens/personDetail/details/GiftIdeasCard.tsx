@@ -1,11 +1,13 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { GiftIdea } from '../../../domain/people/person';
-import { MIN_TOUCH_SIZE, spacing } from '../../../theme/metrics';
 import { EditableListCard } from './EditableListCard';
+import { useCardRowStyles } from './useCardRowStyles';
 
 interface GiftIdeasCardProps {
   giftIdeas: readonly GiftIdea[];
@@ -15,32 +17,27 @@ interface GiftIdeasCardProps {
 
 /** Lists the newest idea first, so that an added one is visible while the card is collapsed. */
 export function GiftIdeasCard({ giftIdeas, onAdd, onEdit }: GiftIdeasCardProps): ReactElement {
+  const rowStyles = useCardRowStyles();
   return (
     <EditableListCard
       section="giftIdeas"
       items={[...giftIdeas].reverse()}
       addLabel="Add gift idea"
       onAdd={onAdd}
-      renderItem={(giftIdea) => (
+      renderItem={(giftIdea, index) => (
         <Touchable
           key={giftIdea.id}
           label={giftIdea.title}
           accessibilityHint="Edits the idea or marks it as given"
           onPress={() => onEdit(giftIdea)}
-          style={styles.row}
+          style={[rowStyles.row, index > 0 && rowStyles.divider]}
         >
-          <Text>{giftIdea.title}</Text>
+          <Text style={styles.title}>{giftIdea.title}</Text>
+          <Icon icon={ChevronRight} size={18} color="textSecondary" />
         </Touchable>
       )}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
-    minHeight: MIN_TOUCH_SIZE,
-    justifyContent: 'center',
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
-  },
-});
+const styles = StyleSheet.create({ title: { flex: 1 } });

@@ -1,5 +1,4 @@
 import type { LucideIcon } from 'lucide-react-native';
-import BookUser from 'lucide-react-native/icons/book-user';
 import Cake from 'lucide-react-native/icons/cake';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Clock from 'lucide-react-native/icons/clock';
@@ -8,6 +7,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Phone from 'lucide-react-native/icons/phone';
 import Shirt from 'lucide-react-native/icons/shirt';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Users from 'lucide-react-native/icons/users';
@@ -21,7 +21,7 @@ export type DetailSection = PersonEditorSection | 'followUps' | 'giftIdeas';
 export const DETAIL_SECTIONS: Record<DetailSection, { title: string; icon: LucideIcon }> = {
   birthday: { title: 'Birthday', icon: Cake },
   contactInterval: { title: 'In touch', icon: Clock },
-  contactDetails: { title: 'Phone and email', icon: BookUser },
+  contactDetails: { title: 'Phone and email', icon: Phone },
   location: { title: 'Where they live', icon: MapPin },
   circles: { title: 'Circles', icon: Users },
   followUps: { title: 'Follow-ups', icon: ListChecks },

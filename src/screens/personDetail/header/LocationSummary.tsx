@@ -7,6 +7,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { Person } from '../../../domain/people/person';
 import { spacing } from '../../../theme/metrics';
+import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 import { useDistanceLabel } from '../../locations/useDistanceLabel';
 import { usePersonLocalTime } from '../../locations/usePersonLocalTime';
 
@@ -19,9 +20,10 @@ interface LocationSummaryProps {
 export function LocationSummary({ person, onPress }: LocationSummaryProps): ReactElement | null {
   const localTime = usePersonLocalTime(person);
   const distanceLabel = useDistanceLabel(person);
+  const separator = useIsNarrowLayout() ? '\n' : ' · ';
   const locationName = [person.city, person.country].filter(Boolean).join(', ');
   const distanceText = distanceLabel && `${distanceLabel} away`;
-  const locationText = [locationName, distanceText].filter(Boolean).join(' · ');
+  const locationText = [locationName, distanceText].filter(Boolean).join(separator);
   const timeText = localTime
     ? `${localTime.timeText} there${localTime.isNight ? ' · probably asleep' : ''}`
     : '';

@@ -11,10 +11,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Avatar } from '../../../components/Avatar';
 import { Text } from '../../../components/Text';
+import { TOP_BAR_HEIGHT } from '../../../components/TopBar';
 import { Touchable } from '../../../components/Touchable';
 import type { Person } from '../../../domain/people/person';
 import { spacing } from '../../../theme/metrics';
 import { getTintNameForId } from '../../../theme/tints';
+import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 import { ContactActions } from './ContactActions';
 import { HeaderGradient } from './HeaderGradient';
 import { LocationSummary } from './LocationSummary';
@@ -37,6 +39,8 @@ export function ProfileHeader({
 }: ProfileHeaderProps): ReactElement {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
+  // In a narrow layout the top bar's buttons would touch the avatar.
+  const avatarOffset = useIsNarrowLayout() ? TOP_BAR_HEIGHT : spacing.xxl;
   const collapsedScale = useReducedMotion() ? 1 : 0.5;
   const avatarStyle = useAnimatedStyle(() => ({
     transform: [
@@ -47,7 +51,7 @@ export function ProfileHeader({
   const avatar = <Avatar person={person} size={AVATAR_SIZE} ringWidth={4} />;
 
   return (
-    <View onLayout={onLayout} style={[styles.header, { paddingTop: top + spacing.xxl }]}>
+    <View onLayout={onLayout} style={[styles.header, { paddingTop: top + avatarOffset }]}>
       <HeaderGradient tint={getTintNameForId(personId)} />
       <View style={styles.identity}>
         <Animated.View style={[styles.avatar, avatarStyle]}>
@@ -87,8 +91,8 @@ export function ProfileHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  header: { gap: spacing.screen, paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
   identity: { alignItems: 'center', gap: 2 },
-  avatar: { marginBottom: 6, transformOrigin: 'bottom' },
+  avatar: { marginBottom: spacing.sm, transformOrigin: 'bottom' },
   name: { alignSelf: 'stretch' },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { radii, spacing } from '../../../theme/metrics';
+import { spacing } from '../../../theme/metrics';
 
 export type ProfileTab = 'details' | 'timeline';
 
@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
   },
   // The tabs take nearly all free width. The button grows only when it wraps to its own line.
   tabs: { flexGrow: 100, maxWidth: '100%' },
-  button: { flexGrow: 1, borderRadius: radii.field },
+  button: { flexGrow: 1 },
 });

@@ -7,9 +7,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
 import { TopBar } from '../../../components/TopBar';
+import { getShortName } from '../../../domain/people/names';
 import type { Person } from '../../../domain/people/person';
 import { spacing } from '../../../theme/metrics';
 import { createStylesHook } from '../../../theme/theme';
+import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 import { ProfileMenu } from './ProfileMenu';
 
 /** The scroll offsets between which the header's avatar, and then its name, pass under the bar. */
@@ -32,6 +34,7 @@ export function ProfileTopBar({
   const styles = useStyles();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
+  const isNarrow = useIsNarrowLayout();
   const backgroundStyle = useAnimatedStyle(() => ({
     opacity: interpolate(scrollOffset.get(), BACKGROUND_FADE_RANGE, [0, 1], 'clamp'),
   }));
@@ -47,7 +50,7 @@ export function ProfileTopBar({
         title={
           <Animated.View aria-hidden style={[styles.title, titleStyle]}>
             <Text variant="bodyStrong" isCentered numberOfLines={1} maxFontSizeMultiplier={1.4}>
-              {person.name}
+              {isNarrow ? getShortName(person) : person.name}
             </Text>
           </Animated.View>
         }
