@@ -18,11 +18,11 @@ interface MomentKindStyle {
 }
 
 export const MOMENT_KIND_STYLES: Record<MomentKind, MomentKindStyle> = {
-  Meeting: { icon: Coffee, tint: 'orange', titlePlaceholder: 'Where did you meet?' },
-  Call: { icon: Phone, tint: 'blue', titlePlaceholder: 'What did you talk about?' },
-  Message: { icon: MessageCircle, tint: 'purple', titlePlaceholder: 'What was it about?' },
-  Trip: { icon: Plane, tint: 'teal', titlePlaceholder: 'Where did you go?' },
-  Milestone: { icon: Flag, tint: 'yellow', titlePlaceholder: 'What’s the news?' },
+  Meeting: { icon: Coffee, tint: 'orange', titlePlaceholder: 'Where was it?' },
+  Call: { icon: Phone, tint: 'blue', titlePlaceholder: 'What about?' },
+  Message: { icon: MessageCircle, tint: 'purple', titlePlaceholder: 'What about?' },
+  Trip: { icon: Plane, tint: 'teal', titlePlaceholder: 'Where to?' },
+  Milestone: { icon: Flag, tint: 'yellow', titlePlaceholder: 'What’s new?' },
   Other: { icon: Ellipsis, titlePlaceholder: 'What happened?' },
-  Contact: { icon: Check, tint: 'green', titlePlaceholder: 'What did you talk about?' },
+  Contact: { icon: Check, tint: 'green', titlePlaceholder: 'What about?' },
 };

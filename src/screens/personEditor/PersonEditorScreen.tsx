@@ -1,6 +1,6 @@
 import History from 'lucide-react-native/icons/history';
 import { type ComponentRef, type ReactElement, useRef, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { FormContent } from '../../components/FormContent';
@@ -14,6 +14,7 @@ import { savePerson } from '../../store/actions/people';
 import { discardDraft, saveDraft } from '../../store/drafts/personDrafts';
 import { flushWrites } from '../../store/persistence/flushWrites';
 import { useStore } from '../../store/storeContext';
+import { spacing } from '../../theme/metrics';
 import type { ScreenProps } from '../routes';
 import { AddSectionList } from './AddSectionList';
 import { hasSectionError } from './editorSections';
@@ -110,6 +111,7 @@ export function PersonEditorScreen({
           .map((section) => (
             <View
               key={section.name}
+              style={styles.section}
               onLayout={({ nativeEvent }) =>
                 sectionOffsets.current.set(section.name, nativeEvent.layout.y)
               }
@@ -126,10 +128,14 @@ export function PersonEditorScreen({
             onPress={() => setIsSingleSection(false)}
           />
         ) : (
-          <AddSectionList shownSections={shownSections} onAdd={editor.addSection} />
+          <View style={styles.section}>
+            <AddSectionList shownSections={shownSections} onAdd={editor.addSection} />
+          </View>
         )}
       </FormContent>
       <DiscardChangesDialog {...discardGuard.dialogProps} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ section: { paddingTop: spacing.sm } });

@@ -33,6 +33,8 @@ export interface EditorSection {
   tint: TintName;
   Fields: ComponentType<SectionProps>;
   fieldNames: (keyof PersonForm)[];
+  /** The fields whose value shows the section at first. Defaults to `fieldNames`. */
+  revealingFieldNames?: (keyof PersonForm)[];
   /** Shown even when empty. The other sections wait under "Add more". */
   isAlwaysShown?: boolean;
   /** The blank row that an empty list starts with. */
@@ -83,6 +85,8 @@ export const EDITOR_SECTIONS: readonly EditorSection[] = [
     tint: 'green',
     Fields: ContactIntervalSection,
     fieldNames: ['contactIntervalDays', 'isContactReminderDisabled', 'lastContactAt'],
+    // Most people have a `lastContactAt`, which is rarely edited.
+    revealingFieldNames: ['contactIntervalDays', 'isContactReminderDisabled'],
   },
   {
     name: 'howMet',
@@ -129,7 +133,7 @@ export const EDITOR_SECTIONS: readonly EditorSection[] = [
 ];
 
 export function hasSectionValue(section: EditorSection, form: PersonForm): boolean {
-  return section.fieldNames.some((fieldName) => {
+  return (section.revealingFieldNames ?? section.fieldNames).some((fieldName) => {
     const value = form[fieldName];
     return Array.isArray(value) ? value.length > 0 : Boolean(value);
   });

@@ -35,7 +35,7 @@ export function ImportantDatesSection({
           <TextField
             label={`Date ${index + 1} label`}
             isLabelHidden
-            placeholder="Wedding anniversary"
+            placeholder="Anniversary"
             value={row.label}
             onChangeText={(label) => updateRow({ label })}
             error={errors[`importantDates.${index}.label`]}
