@@ -62,6 +62,15 @@ export const SCENARIOS: Scenario[] = [
     },
   },
   { name: 'backup-import-intro', run: openImport },
+  {
+    name: 'backup-import-progress',
+    async run(page) {
+      await page.evaluate(() => {
+        window.keeperServices.fileStorage.openReader = () => new Promise(() => {});
+      });
+      await importText(page, BACKUP_TEXT);
+    },
+  },
   { name: 'backup-import-merge', run: (page) => importText(page, BACKUP_TEXT) },
   {
     name: 'backup-import-replace',

@@ -13,6 +13,7 @@ async function scrollSettings(page: Page, distance: number): Promise<void> {
 
 export const SCENARIOS: Scenario[] = [
   { name: 'settings-typical', run: (page) => tap(page, 'Settings') },
+  { name: 'settings-narrow', width: 320, run: (page) => tap(page, 'Settings') },
   { name: 'settings-scrolled', run: (page) => scrollSettings(page, 2000) },
   {
     name: 'settings-large-text',
@@ -30,6 +31,7 @@ export const SCENARIOS: Scenario[] = [
   },
   { name: 'settings-credits', run: (page) => tap(page, 'Settings', 'Credits') },
   { name: 'circles-typical', run: openCircles },
+  { name: 'circles-empty', dataset: 'none', run: openCircles },
   { name: 'circles-large-text', width: 320, fontScale: 2, run: openCircles },
   {
     name: 'circles-edit',

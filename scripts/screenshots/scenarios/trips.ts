@@ -23,6 +23,7 @@ async function saveTrip(page: Page, city: string, country: string): Promise<void
 export const SCENARIOS: Scenario[] = [
   { name: 'trip-typical', run: openNextTrip },
   { name: 'trip-large-text', ...LARGE_TEXT, run: openNextTrip },
+  { name: 'trip-wide', width: 430, run: openNextTrip },
   { name: 'trip-narrow', width: 320, run: openNextTrip },
   {
     name: 'trip-met',
@@ -40,6 +41,13 @@ export const SCENARIOS: Scenario[] = [
     async run(page) {
       await saveTrip(page, 'Lisbon', 'Portugal');
       await tap(page, 'More actions', 'All trips');
+    },
+  },
+  {
+    name: 'trip-list-empty',
+    async run(page) {
+      await openNextTrip(page);
+      await tap(page, 'More actions', 'All trips', /^Lyon/, 'More actions', /^Delete trip/);
     },
   },
   {

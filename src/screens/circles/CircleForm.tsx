@@ -69,6 +69,7 @@ export function CircleForm({ circle, onDone }: CircleFormProps): ReactElement {
       <TextField
         label="Name"
         placeholder="Book club"
+        autoFocus={!circle}
         value={name.value}
         onChangeText={name.onChange}
         onSubmitEditing={saveCircle}

@@ -1,9 +1,8 @@
 import House from 'lucide-react-native/icons/house';
 import { type ReactElement, useState } from 'react';
 
-import { IconBadge } from '../../components/IconBadge';
-import { ListRow } from '../../components/ListRow';
 import { useStoreState } from '../../store/storeContext';
+import { SettingsLinkRow } from '../settings/SettingsLinkRow';
 import { HomeCitySheet } from './HomeCitySheet';
 
 /** A row for a `ListGroup` in Settings. */
@@ -12,15 +11,15 @@ export function HomeCityRow(): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <ListRow
+      <SettingsLinkRow
+        icon={House}
+        tint="teal"
         title="Home city"
         subtitle={
           homeCity === null
             ? 'Set it to see how far away people live'
             : [homeCity, homeCountry].filter(Boolean).join(', ')
         }
-        leading={<IconBadge icon={House} tint="teal" />}
-        hasChevron
         onPress={() => setIsOpen(true)}
       />
       <HomeCitySheet isOpen={isOpen} onClose={() => setIsOpen(false)} />

@@ -62,6 +62,7 @@ function HomeCityForm({ onDone }: { onDone: () => void }): ReactElement {
       <LocationFields
         {...location}
         cityError={error}
+        autoFocus={homeCity === null}
         onChange={(changedLocation) => {
           setLocation(changedLocation);
           setError(undefined);

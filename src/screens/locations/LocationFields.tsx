@@ -13,6 +13,8 @@ interface LocationFieldsProps {
   onChange: (location: { city: string; country: string }) => void;
   cityError?: string;
   countryError?: string;
+  /** Focuses the city input. */
+  autoFocus?: boolean;
 }
 
 const SHARED_INPUT_PROPS = {
@@ -30,6 +32,7 @@ export function LocationFields({
   onChange,
   cityError,
   countryError,
+  autoFocus,
 }: LocationFieldsProps): ReactElement {
   const countryInputRef = useRef<TextInputInstance>(null);
   // Not cleared on blur, so that the suggestions stay reachable once the keyboard is dismissed.
@@ -48,6 +51,7 @@ export function LocationFields({
           label="City"
           value={city}
           error={cityError}
+          autoFocus={autoFocus}
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => countryInputRef.current?.focus()}

@@ -66,6 +66,7 @@ function RenameForm({ fieldLabel, name, onRename }: RenameLocationProps): ReactE
         characterLimit={MAX_LOCATION_NAME_LENGTH}
         autoCapitalize="words"
         autoCorrect={false}
+        autoFocus
         selectTextOnFocus
         enterKeyHint="done"
         onChangeText={setText}

@@ -35,7 +35,7 @@ export function SnapshotsScreen({ navigation }: ScreenProps<'Snapshots'>): React
       <ScrollContent>
         <LargeTitle
           title="Snapshots"
-          subtitle={`Automatic copies from the last ${MAX_DAILY_SNAPSHOT_COUNT} days you changed something, and from before each import.`}
+          subtitle={`Saved automatically on your last ${MAX_DAILY_SNAPSHOT_COUNT} days with changes, and before each import.`}
         />
         {status === 'loading' && (
           <ActivityIndicator aria-label="Loading snapshots" color={colors.accent} />
@@ -76,7 +76,7 @@ export function SnapshotsScreen({ navigation }: ScreenProps<'Snapshots'>): React
       </ScrollContent>
       <RestoreSnapshotDialog
         snapshot={selectedSnapshot}
-        consequence="It replaces your data. A new snapshot keeps what’s here now, so you can go back."
+        consequence="It replaces what’s here now, which is first saved as a new snapshot."
         onClose={closeDialog}
       />
     </Screen>

@@ -85,6 +85,7 @@ export function TripEditorScreen({ navigation, route }: ScreenProps<'TripEditor'
           country={country ?? ''}
           cityError={errors.city?.message}
           countryError={errors.country?.message}
+          autoFocus={!trip && !params.city}
           onChange={setFields}
         />
         <View style={[styles.dates, !isNarrow && styles.row]}>

@@ -40,6 +40,19 @@ test('a person in a city opens their profile', async () => {
   expect(screen.getByText('At the silk museum')).toBeOnTheScreen();
 });
 
+test('a country’s row counts its cities when the first one’s name is too long to list', async () => {
+  const city = 'Saint-Remy-en-Bouzemont-Saint-Genest-et-Isson';
+  await renderApp({ people: [buildPerson({ city, country: 'France' })] });
+  await tap('Places');
+  expect(screen.getByRole('button', { name: 'France, 1 person, 1 city' })).toBeOnTheScreen();
+});
+
+test('a city whose last resident is deleted says that no one is listed', async () => {
+  await renderApp({ people: [buildPerson({ name: 'Anaïs', city: 'Lyon', country: 'France' })] });
+  await tap('Places', /^France,/, /^Lyon,/, /^Anaïs/, 'More actions', 'Delete', 'Delete');
+  expect(await screen.findByText('No one is listed here now')).toBeOnTheScreen();
+});
+
 test('"No location" lists its people directly', async () => {
   await renderApp({ people: [...LYON_RESIDENTS, buildPerson({ name: 'Nomad' })] });
   await tap('Places', /^No location,/);
