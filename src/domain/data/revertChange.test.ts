@@ -77,3 +77,38 @@ test('a restored moment is ordered among moments added meanwhile', () => {
 
   expect(getMoments(reverted, ada.id)).toEqual([moment, olderMoment]);
 });
+
+test('a restored circle is combined with one that took its name meanwhile', () => {
+  const after = removeCircle(before, circle.id, NOW);
+  const namesake = buildCircle({ name: circle.name.toUpperCase() });
+  const current = putPeople(putCircles(after, [namesake]), [{ ...ben, circleIds: [namesake.id] }]);
+
+  const reverted = revertChange(current, { before, after });
+
+  const [onlyCustomCircle, ...otherCircles] = reverted.circles.filter(({ builtIn }) => !builtIn);
+  expect(otherCircles).toEqual([]);
+  expect([...reverted.people.values()].map(({ circleIds }) => circleIds)).toEqual([
+    [onlyCustomCircle.id],
+    [onlyCustomCircle.id],
+  ]);
+});
+
+function revertInterests(beforeInterests, afterInterests, currentInterests) {
+  const createData = (interests) => createAppData({ people: [{ ...ben, interests }] });
+  const change = { before: createData(beforeInterests), after: createData(afterInterests) };
+  return revertChange(createData(currentInterests), change).people.get(ben.id)?.interests;
+}
+
+test('a removed list item is restored beside one that was added meanwhile', () => {
+  expect(revertInterests(['Jazz'], [], ['Chess'])).toEqual(['Chess', 'Jazz']);
+});
+
+test('an added list item is removed from a list that was edited meanwhile', () => {
+  expect(revertInterests([], ['Jazz'], ['Jazz', 'Chess'])).toEqual(['Chess']);
+});
+
+test('a removed list item is not restored to a list that was filled up meanwhile', () => {
+  const fullList = Array.from({ length: 100 }, (_, index) => `Interest ${index}`);
+
+  expect(revertInterests(['Jazz'], [], fullList)).toEqual(fullList);
+});

@@ -1,6 +1,12 @@
+import * as v from 'valibot';
+
+import { mergeCircles } from '../backup/mergeCircles';
+import { remapCircleIds } from '../backup/remapCircleIds';
+import type { Circle } from '../circles/circle';
 import { compareMoments, type Moment } from '../moments/moment';
-import type { Person } from '../people/person';
+import { type Person, personSchema } from '../people/person';
 import { type AppData, getMoments, sortCircles } from './appData';
+import { revertFields } from './revertFields';
 
 export interface DataChange {
   readonly before: AppData;
@@ -15,9 +21,11 @@ export function revertChange(current: AppData, change: DataChange): AppData {
   const { before, after } = change;
   if (current === after) return before;
 
-  const circles = sortCircles(revertList(current.circles, before.circles, after.circles));
-  const people = revertMap(current.people, before.people, after.people);
-  removeUnknownCircleIds(people, new Set(circles.map(({ id }) => id)));
+  const people = revertMap(current.people, before.people, after.people, revertPerson);
+  const circles = reconcileCircles(
+    revertList(current.circles, before.circles, after.circles),
+    people,
+  );
   return {
     people,
     momentsByPersonId: revertMoments(current, change, people),
@@ -46,12 +54,27 @@ function revertMoments(
   return momentsByPersonId;
 }
 
-function removeUnknownCircleIds(people: Map<string, Person>, knownIds: ReadonlySet<string>): void {
+/** Keeps `current` when a restored item no longer fits in a list that was filled up meanwhile. */
+function revertPerson(current: Person, before: Person, after: Person): Person {
+  const reverted = revertFields(current, before, after);
+  const isCombined = reverted !== before && reverted !== current;
+  return isCombined && !v.is(personSchema, reverted) ? current : reverted;
+}
+
+/**
+ * Combines a restored circle with one that has taken its name meanwhile, and updates `people` so
+ * that they refer only to the returned circles.
+ */
+function reconcileCircles(revertedCircles: Circle[], people: Map<string, Person>): Circle[] {
+  const { circles, circleIdMap } = mergeCircles(sortCircles(revertedCircles), []);
+  const knownIds = new Set(circles.map(({ id }) => id));
   const isKnownId = (id: string): boolean => knownIds.has(id);
   for (const person of people.values()) {
     if (person.circleIds.every(isKnownId)) continue;
-    people.set(person.id, { ...person, circleIds: person.circleIds.filter(isKnownId) });
+    const circleIds = remapCircleIds(person, circleIdMap).circleIds.filter(isKnownId);
+    people.set(person.id, { ...person, circleIds });
   }
+  return sortCircles(circles);
 }
 
 function revertList<Item extends { id: string }>(
@@ -61,13 +84,16 @@ function revertList<Item extends { id: string }>(
 ): Item[] {
   const indexById = (items: readonly Item[]): Map<string, Item> =>
     new Map(items.map((item) => [item.id, item]));
-  return [...revertMap(indexById(current), indexById(before), indexById(after)).values()];
+  return [
+    ...revertMap(indexById(current), indexById(before), indexById(after), revertFields).values(),
+  ];
 }
 
 function revertMap<Item extends object>(
   current: ReadonlyMap<string, Item>,
   before: ReadonlyMap<string, Item>,
   after: ReadonlyMap<string, Item>,
+  revertItem: (current: Item, before: Item, after: Item) => Item,
 ): Map<string, Item> {
   const reverted = new Map(current);
   after.forEach((_, id) => {
@@ -77,17 +103,7 @@ function revertMap<Item extends object>(
     const afterItem = after.get(id);
     const currentItem = current.get(id);
     if (!afterItem) reverted.set(id, currentItem ?? beforeItem);
-    else if (currentItem) reverted.set(id, revertFields(currentItem, beforeItem, afterItem));
+    else if (currentItem) reverted.set(id, revertItem(currentItem, beforeItem, afterItem));
   });
-  return reverted;
-}
-
-function revertFields<Item extends object>(current: Item, before: Item, after: Item): Item {
-  if (before === after) return current;
-  if (current === after) return before;
-  const reverted = { ...current };
-  for (const key of Object.keys(before) as (keyof Item)[]) {
-    if (current[key] === after[key]) reverted[key] = before[key];
-  }
   return reverted;
 }

@@ -37,7 +37,7 @@ export function deleteGiftIdea(store: Store, personId: string, giftIdeaId: strin
 export function markGiftAsGiven(store: Store, personId: string, giftIdea: GiftIdea): void {
   const { data, today } = store.state;
   const person = data.people.get(personId);
-  if (!person) return;
+  if (!person?.giftIdeas.some(({ id }) => id === giftIdea.id)) return;
   const giftIdeas = omitGiftIdea(person, giftIdea.id);
   const updatedPerson = { ...person, giftIdeas, updatedAt: getTimestamp(store) };
   const moments = createMoments(store, [personId], {
