@@ -1,15 +1,16 @@
 import { type AppData, getMoments } from '../data/appData';
 import type { CalendarDate } from '../dates/calendarDate';
+import type { PersonEvent } from '../events/listEvents';
 import type { Person } from '../people/person';
 import { compareNames } from '../text/compareNames';
 import { findPeopleAround, listPeopleToSee } from './findPeopleAround';
-import { listTripEvents, type TripEvent } from './listTripEvents';
+import { listTripEvents } from './listTripEvents';
 import type { Trip } from './trip';
 import { findTripMeeting } from './tripMeetings';
 
 export interface TripContact {
   person: Person;
-  /** The newest Meeting that is not in the future. */
+  /** The newest Meeting up to today, apart from this trip's, so that "We met" moves no row. */
   lastMeetingDate: CalendarDate | null;
   /** The date of the Meeting that counts for this trip. */
   tripMeetingDate: CalendarDate | null;
@@ -24,17 +25,20 @@ export interface TripPlan {
   /** Nearest first. */
   nearby: TripContact[];
   /** Of residents and of people nearby. */
-  events: TripEvent[];
+  events: PersonEvent[];
 }
 
 export function planTrip(trip: Trip, data: AppData, today: CalendarDate): TripPlan {
   function createContact(person: Person, distanceKm: number | null): TripContact {
     const moments = getMoments(data, person.id);
-    const lastMeeting = moments.find(({ kind, date }) => kind === 'Meeting' && date <= today);
+    const tripMeeting = findTripMeeting(trip, moments, today);
+    const lastMeeting = moments.find(
+      (moment) => moment.kind === 'Meeting' && moment.date <= today && moment !== tripMeeting,
+    );
     return {
       person,
       lastMeetingDate: lastMeeting?.date ?? null,
-      tripMeetingDate: findTripMeeting(trip, moments, today)?.date ?? null,
+      tripMeetingDate: tripMeeting?.date ?? null,
       distanceKm,
     };
   }

@@ -9,15 +9,15 @@ import { CardLabel } from '../../components/CardLabel';
 import { DateBadge } from '../../components/DateBadge';
 import { useLocale } from '../../components/localeContext';
 import { Text } from '../../components/Text';
+import type { PersonEvent } from '../../domain/events/listEvents';
 import { getShortName } from '../../domain/people/names';
-import type { TripEvent } from '../../domain/trips/listTripEvents';
 import { useToday } from '../../store/storeContext';
 import { radii, spacing } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 import { joinLabels } from '../locations/locationLabels';
 
 /** A birthday or important date during a trip, with what helps to choose a present. */
-export function TripEventCard({ event }: { event: TripEvent }): ReactElement {
+export function TripEventCard({ event }: { event: PersonEvent }): ReactElement {
   const navigation = useNavigation();
   const styles = useStyles();
   const { formatDate } = useLocale();
@@ -59,7 +59,7 @@ export function TripEventCard({ event }: { event: TripEvent }): ReactElement {
   );
 }
 
-function getEventTitle({ person, label, age }: TripEvent, isPast: boolean): string {
+function getEventTitle({ person, label, age }: PersonEvent, isPast: boolean): string {
   const name = getShortName(person);
   if (label !== null) return `${name} · ${label}`;
   if (age === null) return `${name}’s birthday`;
