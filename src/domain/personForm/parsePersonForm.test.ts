@@ -11,6 +11,7 @@ const size = { label: 'Shoe', value: '42' };
 const importantDate = { id: 'date', label: 'Exam', date: '2027-02-01', yearly: false };
 
 test.each([
+  ['an invisible name', { name: '\u200b' }, { name: 'Name is required' }],
   ['a name of spaces', { name: '  ' }, { name: 'Name is required' }],
   [
     'a name of 81 characters',

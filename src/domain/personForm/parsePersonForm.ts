@@ -6,6 +6,9 @@ import { type LabeledValue, personSchema } from '../people/person';
 import { addInterests } from './addInterests';
 import type { PersonForm } from './personForm';
 
+/** Anything but white space and invisible formatting characters such as U+200B. */
+const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cf}]/u;
+
 const editedFieldsSchema = v.omit(personSchema, [
   'id',
   'followUps',
@@ -42,6 +45,7 @@ export function parsePersonForm(form: PersonForm, today: CalendarDate): PersonFo
   const interests = addInterests(form.interests, form.pendingInterest);
   const result = v.safeParse(editedFieldsSchema, {
     ...form,
+    name: VISIBLE_CHARACTER_PATTERN.test(form.name) ? form.name : '',
     ...birthday,
     ...filledRows,
     interests,
