@@ -1,3 +1,4 @@
+import type { PendingContactAttempt } from '../contact/contactAttempt';
 import type { Timestamp } from '../dates/calendarDate';
 
 export interface ExportRecord {
@@ -14,6 +15,8 @@ export interface DeviceState {
   readonly firstUnexportedChangeAt: Timestamp | null;
   readonly backupReminderDismissedAt: Timestamp | null;
   readonly hasOfferedNotifications: boolean;
+  /** Persisted, because the system may end the app during a long call. */
+  readonly pendingContactAttempt: PendingContactAttempt | null;
 }
 
 export const DEFAULT_DEVICE_STATE: DeviceState = {
@@ -21,4 +24,5 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   firstUnexportedChangeAt: null,
   backupReminderDismissedAt: null,
   hasOfferedNotifications: false,
+  pendingContactAttempt: null,
 };

@@ -1,8 +1,9 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { Sheet } from '../../components/overlays/Sheet';
+import type { ContactAttempt } from '../../domain/contact/contactAttempt';
 import { getShortName } from '../../domain/people/names';
-import { type ContactAttempt, watchContactAttempts } from '../../store/contact/contactAttempt';
+import { watchContactAttempts } from '../../store/contact/contactAttempt';
 import { useStore, useStoreState } from '../../store/storeContext';
 import { ContactLogForm } from './ContactLogForm';
 

@@ -31,7 +31,7 @@ export function setPeopleInterval(
 ): void {
   const isInherited = fields.contactIntervalDays === null && !fields.isContactReminderDisabled;
   const intervalText = isInherited
-    ? 'Default interval'
+    ? 'Circle or default interval'
     : formatContactInterval(fields.contactIntervalDays);
   updatePeople(
     store,

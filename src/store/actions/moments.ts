@@ -1,3 +1,4 @@
+import { endObsoleteSnoozes } from '../../domain/contact/endObsoleteSnoozes';
 import { getMoments } from '../../domain/data/appData';
 import { putMoments, removeMoment } from '../../domain/data/mutations';
 import type { Moment, MomentFields } from '../../domain/moments/moment';
@@ -33,7 +34,14 @@ export function addMoments(
   undoMessage: string,
 ): void {
   const moments = createMoments(store, personIds, fields);
-  applyUndoableChange(store, putMoments(store.state.data, moments), undoMessage);
+  const { data, today } = store.state;
+  const updatedData = endObsoleteSnoozes(
+    putMoments(data, moments),
+    personIds,
+    today,
+    getTimestamp(store),
+  );
+  applyUndoableChange(store, updatedData, undoMessage);
   store.services.haptics.playFeedback('success');
 }
 

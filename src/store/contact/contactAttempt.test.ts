@@ -1,6 +1,7 @@
 import { createFakeServices } from '../../../test/fakes/fakeServices';
+import type { ContactAttempt } from '../../domain/contact/contactAttempt';
 import { createStore } from '../createStore';
-import { type ContactAttempt, startContactAttempt, watchContactAttempts } from './contactAttempt';
+import { startContactAttempt, watchContactAttempts } from './contactAttempt';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;

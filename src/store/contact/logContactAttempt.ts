@@ -1,8 +1,8 @@
+import type { ContactAttempt } from '../../domain/contact/contactAttempt';
 import type { ContactChannel } from '../../domain/contact/createContactUrl';
 import type { MomentFields } from '../../domain/moments/moment';
 import { addMoments } from '../actions/moments';
 import type { Store } from '../store';
-import type { ContactAttempt } from './contactAttempt';
 
 const MOMENT_FIELDS: Record<ContactChannel, Pick<MomentFields, 'kind' | 'title'>> = {
   call: { kind: 'Call', title: 'Phone call' },

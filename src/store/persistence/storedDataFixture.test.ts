@@ -73,6 +73,7 @@ test('the fixture opens with its device state', () => {
     firstUnexportedChangeAt: '2027-01-10T18:30:00.000Z',
     backupReminderDismissedAt: '2026-11-01T08:00:00.000Z',
     hasOfferedNotifications: true,
+    pendingContactAttempt: { attempt: { channel: 'call', date: '2027-01-10' }, hasLeftApp: true },
   });
 });
 

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '../../fakes/fakeServices';
 import { listMomentLabels, openProfile } from '../../support/openProfile';
-import { advanceTime } from '../../support/renderApp';
+import { advanceTime, restartApp } from '../../support/renderApp';
 import { fillField, tap } from '../../support/userActions';
 
 const MOBILE = { label: 'Mobile', value: '+44 7700 900101' };
@@ -94,4 +94,14 @@ test('declining the offer logs nothing', async () => {
   await leaveAndReturn(services);
   await tap('Not this time', 'Timeline');
   expect(listMomentLabels()).toEqual([]);
+});
+
+test('the offer to log a call appears after the system ended the app during it', async () => {
+  const services = await openProfile(CONTACT_FIELDS);
+  await tap('Call');
+  await act(() => services.appLifecycle.emitState('background'));
+
+  await restartApp(services);
+
+  expect(await screen.findByText('Did you reach Mara?')).toBeOnTheScreen();
 });
