@@ -35,6 +35,14 @@ describe('damaged vCard files', () => {
     });
   });
 
+  test('reads the property after a value that ends with a soft line break', async () => {
+    const text = buildVCard('FN;ENCODING=QUOTED-PRINTABLE:Zo=C3=A9=', 'TEL:555 0100', 'UID:a');
+    expect(await readFirstContact(text)).toMatchObject({
+      name: 'Zoé',
+      phones: [{ value: '555 0100' }],
+    });
+  });
+
   test('keeps an unescaped line of a note that starts like a property', async () => {
     const text = buildVCard('FN:Mara', 'NOTE:Tea', 'Email: only at work');
     expect((await readFirstContact(text)).notes).toBe('Tea\nEmail: only at work');

@@ -18,6 +18,7 @@ const BEGIN_PATTERN = /BEGIN:\s*VCARD\s*$/i;
 const END_PATTERN = /^END:\s*VCARD/i;
 /** Starts a card whose BEGIN is missing. */
 const FIRST_PROPERTY_PATTERN = /^(?:VERSION:[234]\.\d|F?N[;:])/;
+const COMMON_PROPERTY_PATTERN = /^(?:FN|TEL|EMAIL|ADR|BDAY|ORG|NOTE|PHOTO)[;:]/;
 /** A line of a note such as "Email: only at work". */
 const CAPTION_PATTERN = /^[A-Z]?[a-z]+: /;
 /** Properties whose values have no line breaks, so that a malformed line is no part of them. */
@@ -31,6 +32,11 @@ function isPropertyName(name: string): boolean {
     name in vcard3.property ||
     name === 'deathdate'
   );
+}
+
+/** Some writers leave a soft line break at the end of a value, directly before the next property. */
+function endsEncodedValue(text: string, lastLine: ContentLine): boolean {
+  return END_PATTERN.test(text) || (lastLine.name !== 'note' && COMMON_PROPERTY_PATTERN.test(text));
 }
 
 /** Whether `text` follows a line break that the writer failed to escape in `lastLine`. */
@@ -85,7 +91,7 @@ export class CardSplitter {
       }
     } else if (this.isInAgentCard) {
       this.isInAgentCard = !END_PATTERN.test(text);
-    } else if (lastLine && this.hasSoftLineBreak && !END_PATTERN.test(text)) {
+    } else if (lastLine && this.hasSoftLineBreak && !endsEncodedValue(text, lastLine)) {
       lastLine.text += this.consumeSoftLineBreak(text);
     } else if (lastLine && (text[0] === ' ' || text[0] === '\t')) {
       lastLine.text += text.slice(1);
@@ -110,6 +116,7 @@ export class CardSplitter {
     } else if (lastLine && isContinuation(text, name, lastLine)) {
       lastLine.text += `\n${text}`;
     } else if (text !== '') {
+      this.hasSoftLineBreak = false;
       const isQuotedPrintable = QUOTED_PRINTABLE_HEADER_PATTERN.test(text);
       this.lastLine = { name, text: isQuotedPrintable ? this.consumeSoftLineBreak(text) : text };
       lines.push(this.lastLine);

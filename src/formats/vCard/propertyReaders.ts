@@ -26,6 +26,8 @@ type PropertyReader = (property: VCardProperty, card: Card) => void;
 
 const UUID_PREFIX_PATTERN = /^urn:uuid:/i;
 const URI_SCHEME_PATTERN = /^(?:tel|mailto):/i;
+/** A comma separates several names in one component of N. */
+const NAME_SEPARATOR_PATTERN = /, ?/g;
 const ANDROID_EVENT_LABELS: Partial<Record<string, string>> = { 1: 'Anniversary', 3: 'Birthday' };
 
 function readCardDate(text: string, label: string, card: Card): DraftDate | null {
@@ -91,8 +93,10 @@ const READERS: Record<string, PropertyReader> = {
     }
   },
   n: ({ values: [familyName, givenName, middleName] }, card) => {
-    // A comma separates several names in one component.
-    card.structuredName ||= joinNameParts([givenName, middleName, familyName].join(',').split(','));
+    card.structuredName ||= joinNameParts([givenName, middleName, familyName]).replace(
+      NAME_SEPARATOR_PATTERN,
+      ' ',
+    );
   },
   org: ({ value }, { draft }) => {
     draft.company ||= value.trim();
