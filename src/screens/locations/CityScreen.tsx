@@ -11,7 +11,7 @@ import { TopBar } from '../../components/TopBar';
 import { formatPersonCount } from '../../domain/formatting/formatCount';
 import { isNamedGroup, NO_LOCATION_KEY } from '../../domain/locations/groupPeopleByLocation';
 import { resolveLocation } from '../../domain/locations/resolveLocation';
-import { sortPeopleByName } from '../../domain/people/sortPeopleByName';
+import { sortSubsetByName } from '../../domain/people/sortPeopleByName';
 import { renameCity } from '../../store/actions/locations';
 import { useStore } from '../../store/storeContext';
 import { spacing } from '../../theme/metrics';
@@ -33,10 +33,7 @@ export function CityScreen({ navigation, route }: ScreenProps<'City'>): ReactEle
   const home = useHomeCity();
   const countryGroup = useLocationGroups().find(({ key }) => key === countryKey);
   const [group, addGroupKey] = useRenameableGroup(countryGroup?.cities ?? [], cityKey);
-  const people = useMemo(
-    () => sortPeopleByName(new Map(group?.people.map((person) => [person.id, person]))),
-    [group],
-  );
+  const people = useMemo(() => sortSubsetByName(group?.people ?? []), [group]);
   if (!countryGroup || !group) return <EmptyLocationScreen onBack={navigation.goBack} />;
 
   const isCity = isNamedGroup(group);

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
@@ -22,7 +22,10 @@ interface TripContactRowProps {
   contact: TripContact;
 }
 
-export function TripContactRow({ trip, contact }: TripContactRowProps): ReactElement {
+export const TripContactRow = memo(function TripContactRow({
+  trip,
+  contact,
+}: TripContactRowProps): ReactElement {
   const navigation = useNavigation();
   const store = useStore();
   const { distanceUnit, formatShortDate } = useLocale();
@@ -61,5 +64,13 @@ export function TripContactRow({ trip, contact }: TripContactRowProps): ReactEle
       }
       onPress={() => navigation.navigate('PersonDetail', { personId: person.id })}
     />
+  );
+}, arePropsEqual);
+
+/** `planTrip` creates new contacts after every change, so they are compared by their fields. */
+function arePropsEqual(first: TripContactRowProps, second: TripContactRowProps): boolean {
+  const keys = Object.keys(first.contact) as (keyof TripContact)[];
+  return (
+    first.trip === second.trip && keys.every((key) => first.contact[key] === second.contact[key])
   );
 }
