@@ -14,13 +14,15 @@ const NO_BIRTHDAY: BirthdayFields = { birthDay: null, birthMonth: null, birthYea
 
 /** Address books write 0, 1, 4 or 1604 for an unknown year. */
 const UNKNOWN_YEARS = [0, 1, 4, 1604];
-/** What Outlook, .NET and spreadsheets write for "no date", as year, month and day. */
-const EMPTY_DATES = ['4501-1-1', '1-1-1', '1899-12-30'];
+/** Outlook writes 1 January 4501, and .NET writes 1 January 0001, for "no date". */
+const EMPTY_DATE_YEARS = [1, 4501];
 const MAX_YEARS_BETWEEN_LEAP_YEARS = 8;
 
 function isPlaceholder({ year, month, day }: DraftDate): boolean {
   if (month === 0 && day === 0) return !year;
-  return EMPTY_DATES.includes(`${year}-${month}-${day}`);
+  // A spreadsheet formats the serial number 0 as this date.
+  if (year === 1899 && month === 12 && day === 30) return true;
+  return month === 1 && day === 1 && year !== null && EMPTY_DATE_YEARS.includes(year);
 }
 
 function getKnownYear({ year }: DraftDate): number | null {

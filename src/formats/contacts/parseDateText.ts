@@ -42,25 +42,23 @@ export function parseDateText(rawText: string, latestDate: CalendarDate): DateRe
   if (PLACEHOLDER_PATTERN.test(text)) return null;
   if (text.length > MAX_DATE_TEXT_LENGTH) return createEqualReadings(null);
 
-  const yearLastMatch = YEAR_LAST_BASIC_PATTERN.exec(text);
-  if (yearLastMatch) return readNumericDate(yearLastMatch, latestDate);
+  const yearFirstMatch = YEAR_FIRST_PATTERN.exec(text) ?? BASIC_PATTERN.exec(text);
+  if (yearFirstMatch) {
+    const date = createDate(yearFirstMatch[1], yearFirstMatch[2], yearFirstMatch[3], latestDate);
+    if (date) return createEqualReadings(date);
+  }
   const monthDayMatch = EAST_ASIAN_MONTH_DAY_PATTERN.exec(text);
   if (monthDayMatch) {
     return createEqualReadings(
       createDate(undefined, monthDayMatch[1], monthDayMatch[2], latestDate),
     );
   }
-  const yearFirstMatch = YEAR_FIRST_PATTERN.exec(text) ?? BASIC_PATTERN.exec(text);
-  if (yearFirstMatch) {
-    const [, year, month, day] = yearFirstMatch;
-    return createEqualReadings(createDate(year, month, day, latestDate));
-  }
   const serialNumber = SERIAL_NUMBER_PATTERN.exec(text)?.[1];
   if (serialNumber) {
     return createEqualReadings(getDateParts(addDays(SPREADSHEET_EPOCH, Number(serialNumber))));
   }
   const dateText = text.replace(TIME_PATTERN, ' ').replace(REMARK_PATTERN, ' ').trim();
-  const numericMatch = NUMERIC_PATTERN.exec(dateText);
+  const numericMatch = NUMERIC_PATTERN.exec(dateText) ?? YEAR_LAST_BASIC_PATTERN.exec(dateText);
   if (numericMatch) return readNumericDate(numericMatch, latestDate);
   return createEqualReadings(readDateWithMonthName(dateText, latestDate));
 }

@@ -59,6 +59,13 @@ describe('recognised columns', () => {
     });
   });
 
+  test('reads the zero date of a spreadsheet as no birthday', async () => {
+    expect(await readContacts('Name,Birthday\nMara,1899-12-30')).toMatchObject({
+      contacts: [{ birthDay: null }],
+      issues: [],
+    });
+  });
+
   test('prefers a home city that is labelled in French', async () => {
     const text = 'Nom,Ville (bureau),Ville (domicile)\nMara,Paris,Lyon';
     expect((await readFirstContact(text)).city).toBe('Lyon');
