@@ -1,5 +1,7 @@
 import type { Locator, Page } from 'playwright-core';
 
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../src/components/doubleTapGuard';
+
 type Name = string | RegExp;
 
 /** Finds a control by accessible name. A string must match the whole name. */
@@ -13,7 +15,11 @@ export function findControl(page: Page, name: Name): Locator {
 
 /** Taps each named control in turn. */
 export async function tap(page: Page, ...names: Name[]): Promise<void> {
-  for (const name of names) await findControl(page, name).click();
+  for (const name of names) {
+    await findControl(page, name).click();
+    // A quicker tap at the same position would count as a double tap.
+    await page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
+  }
 }
 
 export async function fillField(page: Page, label: string, text: string): Promise<void> {

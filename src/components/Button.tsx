@@ -48,6 +48,7 @@ export function Button({
     <Touchable
       label={label}
       onPress={onPress}
+      ignoresDoubleTap
       disabled={isDisabled}
       hitSlop={isCompact ? (MIN_TOUCH_SIZE - COMPACT_HEIGHT) / 2 : undefined}
       style={[
