@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { deviceLinkOpener } from './deviceLinkOpener';
 
@@ -14,4 +14,20 @@ test('openUrl refuses a web address', async () => {
   await expect(deviceLinkOpener.openUrl('https://example.test')).rejects.toThrow(
     'url must use the tel, sms or mailto scheme',
   );
+});
+
+test('openUrl rejects a call on a device that cannot call', async () => {
+  Linking.openURL.mockRejectedValueOnce(new Error('Unable to open URL'));
+  Linking.canOpenURL.mockResolvedValueOnce(false);
+
+  await expect(deviceLinkOpener.openUrl('tel:+15550100')).rejects.toThrow('Unable to open URL');
+});
+
+test('a failed call on a device that can call counts as declined on iOS only', async () => {
+  Linking.openURL.mockRejectedValueOnce(new Error('Unable to open URL'));
+  Linking.canOpenURL.mockResolvedValue(true);
+
+  const [{ status }] = await Promise.allSettled([deviceLinkOpener.openUrl('tel:+15550100')]);
+
+  expect(status).toBe(Platform.select({ ios: 'fulfilled', android: 'rejected' }));
 });
