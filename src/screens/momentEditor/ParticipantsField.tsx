@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
   frame: { marginTop: -spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   summary: { flex: 1, minWidth: 120 },
-  button: { marginRight: -spacing.sm },
+  button: { marginHorizontal: -spacing.sm },
 });

@@ -51,7 +51,7 @@ export function NotificationOffer(): ReactElement {
           <HideNamesRow />
         </ListGroup>
         <Button title="Turn on reminders" onPress={() => void acceptOffer()} />
-        <Button title="Not now" variant="plain" onPress={declineOffer} />
+        <Button title="Not now" variant="secondary" onPress={declineOffer} />
       </Sheet>
       <ConfirmDialog
         isOpen={step === 'denial'}

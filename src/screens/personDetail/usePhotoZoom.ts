@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, type ViewStyle } from 'react-native';
 import {
   usePanGesture,
   usePinchGesture,
@@ -10,8 +10,15 @@ import { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-nativ
 const TOGGLED_SCALE = 2.5;
 const MAX_SCALE = 4;
 
-/** Pinch or double tap to zoom, and drag to pan. `toggleZoom` is the alternative to the gestures. */
-export function usePhotoZoom() {
+interface PhotoZoom {
+  gesture: ReturnType<typeof useSimultaneousGestures>;
+  zoomStyle: ReturnType<typeof useAnimatedStyle<ViewStyle>>;
+  /** The alternative to the gestures. */
+  toggleZoom(): void;
+}
+
+/** A pinch or a double tap zooms, and a drag pans. */
+export function usePhotoZoom(): PhotoZoom {
   const { width } = useWindowDimensions();
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
@@ -38,7 +45,7 @@ export function usePhotoZoom() {
     },
   });
   const doubleTap = useTapGesture({ numberOfTaps: 2, onActivate: toggleZoom });
-  const zoomStyle = useAnimatedStyle(() => ({
+  const zoomStyle = useAnimatedStyle<ViewStyle>(() => ({
     transform: [
       { translateX: clampOffset(offsetX.get()) },
       { translateY: clampOffset(offsetY.get()) },

@@ -14,7 +14,7 @@ import { getMoments } from '../../domain/data/appData';
 import type { Person } from '../../domain/people/person';
 import { useStoreState } from '../../store/storeContext';
 import { spacing } from '../../theme/metrics';
-import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { usePersonLocalTime } from '../locations/usePersonLocalTime';
 import { BirthdayActions } from './BirthdayActions';
 import { Confetti } from './Confetti';
@@ -31,7 +31,7 @@ export const BirthdayCard = memo(function BirthdayCard({
   description,
 }: BirthdayCardProps): ReactElement {
   const navigation = useNavigation();
-  const isStacked = useIsNarrowLayout();
+  const isStacked = useIsLargeText();
   const localTime = usePersonLocalTime(person);
   const isContactedToday = useStoreState(
     ({ data, today }) => getLastContactDate(person, getMoments(data, person.id), today) === today,

@@ -76,3 +76,12 @@ test('tapping the photo opens it full screen', async () => {
   await tap('View photo');
   expect(screen.getByLabelText('Photo of Mara Test')).toBeOnTheScreen();
 });
+
+test.each([
+  [{ lastContactAt: '2027-01-04' }, 0],
+  [{ contactIntervalDays: 7 }, 1],
+])('the editor of a person with %j opens %i "Keeping in touch" sections', async (fields, count) => {
+  await openProfile(fields);
+  await tap(/^Edit$/);
+  expect(screen.queryAllByRole('heading', { name: 'Keeping in touch' })).toHaveLength(count);
+});

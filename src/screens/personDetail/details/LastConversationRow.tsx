@@ -8,6 +8,7 @@ import { Touchable } from '../../../components/Touchable';
 import type { Moment } from '../../../domain/moments/moment';
 import { useToday } from '../../../store/storeContext';
 import { spacing } from '../../../theme/metrics';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
 import { MOMENT_KIND_STYLES } from '../../momentEditor/momentKindStyles';
 
 interface LastConversationRowProps {
@@ -17,14 +18,15 @@ interface LastConversationRowProps {
 
 export function LastConversationRow({ moment, onPress }: LastConversationRowProps): ReactElement {
   const { formatShortDate } = useLocale();
-  const caption = `Last conversation · ${formatShortDate(moment.date, useToday())}`;
+  const separator = useIsLargeText() ? '\n' : ' · ';
+  const captionParts = ['Last conversation', formatShortDate(moment.date, useToday())];
   return (
     <Touchable
-      label={[caption, moment.title, moment.note].filter(Boolean).join(', ')}
+      label={[captionParts.join(' · '), moment.title, moment.note].filter(Boolean).join(', ')}
       accessibilityHint="Edits the moment"
       onPress={onPress}
     >
-      <CardLabel icon={MOMENT_KIND_STYLES[moment.kind].icon} title={caption} />
+      <CardLabel icon={MOMENT_KIND_STYLES[moment.kind].icon} title={captionParts.join(separator)} />
       <Text style={styles.title}>{moment.title}</Text>
       {moment.note !== null && (
         <Text variant="secondary" numberOfLines={3}>

@@ -7,7 +7,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { Person } from '../../../domain/people/person';
 import { spacing } from '../../../theme/metrics';
-import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
 import { useDistanceLabel } from '../../locations/useDistanceLabel';
 import { usePersonLocalTime } from '../../locations/usePersonLocalTime';
 
@@ -20,7 +20,7 @@ interface LocationSummaryProps {
 export function LocationSummary({ person, onPress }: LocationSummaryProps): ReactElement | null {
   const localTime = usePersonLocalTime(person);
   const distanceLabel = useDistanceLabel(person);
-  const separator = useIsNarrowLayout() ? '\n' : ' · ';
+  const separator = useIsLargeText() ? '\n' : ' · ';
   const locationName = [person.city, person.country].filter(Boolean).join(', ');
   const distanceText = distanceLabel && `${distanceLabel} away`;
   const locationText = [locationName, distanceText].filter(Boolean).join(separator);

@@ -16,7 +16,7 @@ import { Touchable } from '../../../components/Touchable';
 import type { Person } from '../../../domain/people/person';
 import { spacing } from '../../../theme/metrics';
 import { getTintNameForId } from '../../../theme/tints';
-import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
 import { ContactActions } from './ContactActions';
 import { HeaderGradient } from './HeaderGradient';
 import { LocationSummary } from './LocationSummary';
@@ -39,8 +39,8 @@ export function ProfileHeader({
 }: ProfileHeaderProps): ReactElement {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
-  // In a narrow layout the top bar's buttons would touch the avatar.
-  const avatarOffset = useIsNarrowLayout() ? TOP_BAR_HEIGHT : spacing.xxl;
+  // With large text the top bar's buttons would touch the avatar.
+  const avatarOffset = useIsLargeText() ? TOP_BAR_HEIGHT : spacing.xxl;
   const collapsedScale = useReducedMotion() ? 1 : 0.5;
   const avatarStyle = useAnimatedStyle(() => ({
     transform: [
