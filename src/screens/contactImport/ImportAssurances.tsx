@@ -10,8 +10,8 @@ import { spacing } from '../../theme/metrics';
 
 const ASSURANCES = [
   { icon: ListChecks, text: 'You choose who comes in, and can undo it.' },
-  { icon: CopyCheck, text: 'Importing again keeps your edits, and adds no one twice.' },
-  { icon: Lock, text: 'Keeper only reads your contacts. Nothing leaves this phone.' },
+  { icon: CopyCheck, text: 'No one is added twice, and your edits stay.' },
+  { icon: Lock, text: 'Contacts are only read, and stay on this phone.' },
 ];
 
 export function ImportAssurances(): ReactElement {

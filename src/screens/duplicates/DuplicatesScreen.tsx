@@ -53,7 +53,7 @@ export function DuplicatesScreen({ navigation }: ScreenProps<'Duplicates'>): Rea
               icon={Sparkles}
               tint="green"
               title="No duplicates"
-              message="Everyone seems to be here just once. To merge two people anyway, select them in People."
+              message="To merge two profiles yourself, select them both in People."
             />
           ) : (
             <ProgressView

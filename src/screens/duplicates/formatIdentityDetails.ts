@@ -1,6 +1,7 @@
 import type { IdentityFields } from '../../domain/contactMatching/identity';
 import { createCalendarDate } from '../../domain/dates/calendarDate';
 import type { DateFormatter } from '../../domain/formatting/createDateFormatter';
+import { joinLabels } from '../locations/locationLabels';
 
 /** Stands in for an unknown birth year. It has a 29 February. */
 const LEAP_YEAR = 2000;
@@ -18,8 +19,10 @@ export function formatShortBirthday(
 /** Returns the two details that best tell a person from a namesake. */
 export function formatIdentityDetails(fields: IdentityFields, formatter: DateFormatter): string {
   const { name, city, phones, emails } = fields;
-  return [formatShortBirthday(fields, formatter), city, phones[0]?.value ?? emails[0]?.value]
-    .filter((detail) => detail && detail !== name)
-    .slice(0, 2)
-    .join(' · ');
+  const details = [
+    formatShortBirthday(fields, formatter),
+    city,
+    phones[0]?.value ?? emails[0]?.value,
+  ].filter((detail) => detail && detail !== name);
+  return joinLabels(...details.slice(0, 2));
 }

@@ -9,6 +9,7 @@ import { LargeTitle } from '../../components/LargeTitle';
 import { ListRow } from '../../components/ListRow';
 import { useLocale } from '../../components/localeContext';
 import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
 import { createListSection, SectionedList } from '../../components/SectionedList';
 import { StatusView } from '../../components/StatusView';
 import { TopBar } from '../../components/TopBar';
@@ -31,23 +32,25 @@ export function TripsScreen({ navigation }: ScreenProps<'Trips'>): ReactElement 
   return (
     <Screen>
       <TopBar onBack={navigation.goBack} />
-      <SectionedList
-        header={<LargeTitle title="Trips" />}
-        sections={[
-          createListSection(listUpcomingTrips(trips, today), renderTrip, { title: 'Planned' }),
-          createListSection(listPastTrips(trips, today), renderTrip, { title: 'Past' }),
-        ]}
-        footer={
-          trips.length > 0 ? null : (
-            <StatusView
-              icon={Plane}
-              tint="teal"
-              title="No trips yet"
-              message="Plan one to see who you could meet while you’re there."
-            />
-          )
-        }
-      />
+      {trips.length === 0 ? (
+        <ScrollContent>
+          <LargeTitle title="Trips" />
+          <StatusView
+            icon={Plane}
+            tint="teal"
+            title="No trips yet"
+            message="Plan one to see who you could meet while you’re there."
+          />
+        </ScrollContent>
+      ) : (
+        <SectionedList
+          header={<LargeTitle title="Trips" />}
+          sections={[
+            createListSection(listUpcomingTrips(trips, today), renderTrip, { title: 'Planned' }),
+            createListSection(listPastTrips(trips, today), renderTrip, { title: 'Past' }),
+          ]}
+        />
+      )}
       <BottomBar>
         <Button
           title="Plan a trip"
