@@ -34,9 +34,20 @@ export function createTaskRunner({ signal, onProgress }: TaskOptions = {}): Task
     isYieldDue: () => performance.now() - sliceStartTime >= TIME_SLICE_MS,
     async yieldNow(fraction) {
       if (fraction !== undefined) onProgress?.(fraction);
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await waitForEventLoop();
       if (signal?.aborted) throw new TaskCancelledError();
       sliceStartTime = performance.now();
     },
   };
+}
+
+/**
+ * React Native delays a timer to the next frame, and on Android holds it while the app is in the
+ * background. An idle callback has neither delay. Node, which runs the scripts, has only timers.
+ */
+function waitForEventLoop(): Promise<unknown> {
+  return new Promise((resolve) => {
+    if (typeof requestIdleCallback === 'undefined') setTimeout(resolve, 0);
+    else requestIdleCallback(resolve, { timeout: TIME_SLICE_MS });
+  });
 }
