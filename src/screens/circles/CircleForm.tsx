@@ -1,23 +1,32 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { FieldFrame } from '../../components/FieldFrame';
 import { IntervalPicker, type IntervalValue } from '../../components/IntervalPicker';
+import { ListGroup } from '../../components/ListGroup';
 import { useSheetCloseGuard } from '../../components/overlays/sheetContext';
 import { SheetFormActions } from '../../components/overlays/SheetFormActions';
+import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { type Circle, createCircle, MAX_CIRCLE_NAME_LENGTH } from '../../domain/circles/circle';
 import { getCircleNameError } from '../../domain/circles/getCircleNameError';
 import { getContactIntervalError } from '../../domain/contact/getContactIntervalError';
+import { formatPersonCount } from '../../domain/formatting/formatCount';
+import type { Person } from '../../domain/people/person';
+import { setPeopleInterval } from '../../store/actions/bulkEdits';
 import { addCircle, deleteCircle, updateCircle } from '../../store/actions/circles';
 import { useStore, useStoreState } from '../../store/storeContext';
 import { CircleColorPicker } from './CircleColorPicker';
+
+const INHERITED_INTERVAL = { contactIntervalDays: null, isContactReminderDisabled: false };
 
 interface CircleFormValues {
   name: string;
   color: string;
   interval: IntervalValue;
+  /** Clears the members' own "No reminders", which would override the circle's interval. */
+  enablesMemberReminders: boolean;
 }
 
 interface CircleFormProps {
@@ -46,12 +55,25 @@ export function CircleForm({ circle, onDone }: CircleFormProps): ReactElement {
     name: 'interval',
     rules: { validate: (value) => getContactIntervalError(value.contactIntervalDays) ?? true },
   });
+  const { field: enablesMemberReminders } = useController({
+    control,
+    name: 'enablesMemberReminders',
+  });
+  const people = useStoreState(({ data }) => data.people);
+  const hasInterval = interval.value.contactIntervalDays !== null;
+  const reminderDisabledIds = useMemo(
+    () => (circle && hasInterval ? listReminderDisabledIds(people, circle.id) : []),
+    [circle, hasInterval, people],
+  );
   useSheetCloseGuard(formState.isDirty);
 
   const submitForm = handleSubmit((values) => {
     const fields = { name: values.name, color: values.color, ...values.interval };
     if (circle) updateCircle(store, circle, fields);
     else addCircle(store, fields);
+    if (values.enablesMemberReminders && reminderDisabledIds.length > 0) {
+      setPeopleInterval(store, reminderDisabledIds, INHERITED_INTERVAL);
+    }
     onDone();
   });
 
@@ -88,6 +110,16 @@ export function CircleForm({ circle, onDone }: CircleFormProps): ReactElement {
           error={formState.errors.interval?.message}
         />
       </FieldFrame>
+      {reminderDisabledIds.length > 0 && (
+        <ListGroup>
+          <SwitchRow
+            title="Turn on their reminders"
+            subtitle={`${formatPersonCount(reminderDisabledIds.length)} in this circle ${reminderDisabledIds.length === 1 ? 'is' : 'are'} set to “No reminders”`}
+            isOn={enablesMemberReminders.value}
+            onChange={enablesMemberReminders.onChange}
+          />
+        </ListGroup>
+      )}
       <Text variant="secondary">
         A person’s own interval comes first, then the shortest among their circles.
       </Text>
@@ -107,5 +139,16 @@ export function CircleForm({ circle, onDone }: CircleFormProps): ReactElement {
 
 function toFormValues(circle: Circle): CircleFormValues {
   const { name, color, contactIntervalDays, isContactReminderDisabled } = circle;
-  return { name, color, interval: { contactIntervalDays, isContactReminderDisabled } };
+  return {
+    name,
+    color,
+    interval: { contactIntervalDays, isContactReminderDisabled },
+    enablesMemberReminders: false,
+  };
+}
+
+function listReminderDisabledIds(people: ReadonlyMap<string, Person>, circleId: string): string[] {
+  return [...people.values()]
+    .filter((person) => person.isContactReminderDisabled && person.circleIds.includes(circleId))
+    .map(({ id }) => id);
 }

@@ -8,6 +8,7 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import { useCancellableTask } from '../../components/useCancellableTask';
 import type { CsvMapping } from '../../domain/contactImport/csvColumn';
 import { DEFAULT_IMPORT_BATCH } from '../../domain/contactMatching/importBatch';
+import { findDuplicates } from '../../domain/duplicates/findDuplicates';
 import { formatPersonCount } from '../../domain/formatting/formatCount';
 import { TaskCancelledError } from '../../domain/tasks/taskRunner';
 import { importContacts, type ImportSummary } from '../../store/contactImport/importContacts';
@@ -43,6 +44,7 @@ export function ImportReview(props: ImportReviewProps): ReactElement {
   const [batch, setBatch] = useState(DEFAULT_IMPORT_BATCH);
   const [step, setStep] = useState<'list' | 'columns' | 'importing' | 'failed'>('list');
   const [summary, setSummary] = useState<ImportSummary | null>(null);
+  const [hasPossibleDuplicates, setHasPossibleDuplicates] = useState(false);
   const [isConfirmingBack, setIsConfirmingBack] = useState(false);
   const { fraction, startTask, cancelTask } = useCancellableTask();
   const listTitle = `${formatPersonCount(preview.entries.length)} found`;
@@ -57,6 +59,10 @@ export function ImportReview(props: ImportReviewProps): ReactElement {
     setStep('importing');
     try {
       const result = await importContacts(store, entries, batch, startTask());
+      if (entries.some(({ possibleMatch }) => possibleMatch)) {
+        // The summary links to the duplicate search, which is stricter than `possibleMatch`.
+        setHasPossibleDuplicates((await findDuplicates(store.state.data.people)).length > 0);
+      }
       store.services.haptics.playFeedback('success');
       setSummary({ ...result, issues: [...listPreviewIssues(preview, entries), ...result.issues] });
     } catch (error) {
@@ -67,7 +73,6 @@ export function ImportReview(props: ImportReviewProps): ReactElement {
   const startImport = (): void => void importSelection();
 
   if (summary) {
-    const hasPossibleDuplicates = listSelectedEntries().some(({ possibleMatch }) => possibleMatch);
     return (
       <SummaryStep
         summary={summary}

@@ -11,7 +11,7 @@ import { spacing } from '../../theme/metrics';
 import { ORBIT_SIZE, OrbitIllustration } from './OrbitIllustration';
 
 /** The height of everything else on the screen at the default text size, system bars included. */
-const RESERVED_HEIGHT = 540;
+const RESERVED_HEIGHT = 570;
 const MIN_ILLUSTRATION_SIZE = 110;
 
 export function FirstRunView(): ReactElement {
@@ -39,6 +39,12 @@ export function FirstRunView(): ReactElement {
         variant="secondary"
         onPress={() => navigation.navigate('ContactImport')}
       />
+      <Button
+        title="Restore a backup"
+        variant="plain"
+        isCompact
+        onPress={() => navigation.navigate('BackupImport')}
+      />
       <View style={styles.privacyNote}>
         <Icon icon={Lock} size={14} color="textSecondary" />
         <Text variant="secondary" style={styles.privacyText}>
@@ -59,7 +65,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    marginTop: 6,
   },
   privacyText: { flexShrink: 1 },
 });

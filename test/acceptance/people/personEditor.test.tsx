@@ -63,7 +63,7 @@ test('every field of the editor is stored', async () => {
   await tap('Add sizes', 'Use Shoe', 'Add important dates', 'Date', '20 January 2027');
   await fillField('Size 1', 'EU 42');
   await fillField('Date 1 label', 'Exam');
-  await fireEvent(screen.getByRole('switch', { name: 'Every year' }), 'valueChange', false);
+  await fireEvent(screen.getByLabelText('Every year'), 'valueChange', false);
   await tap('Add keeping in touch', 'Quarterly', 'Last talked', '4 January 2027');
 
   await tap('Save');

@@ -26,10 +26,8 @@ export function SelectionBar({ buttons, isDisabled }: SelectionBarProps): ReactE
           onPress={onPress}
           style={styles.button}
         >
-          <Icon icon={icon} color="inverseText" />
-          <Text variant="caption" color="inverseText">
-            {title}
-          </Text>
+          <Icon icon={icon} color="accent" />
+          <Text variant="caption">{title}</Text>
         </Touchable>
       ))}
     </View>
@@ -44,7 +42,10 @@ const useStyles = createStylesHook(({ colors }) => ({
     bottom: spacing.md,
     flexDirection: 'row',
     borderRadius: radii.card,
-    backgroundColor: colors.inverseSurface,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: '0 6px 20px #00000026',
   },
   button: { flex: 1, height: 64, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
 }));

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useAndroidBackButton } from '../../../components/useAndroidBackButton';
 import { useStore, useStoreState } from '../../../store/storeContext';
@@ -24,6 +25,8 @@ export function useSelection(): Selection {
   const endSelection = useCallback(() => setChosenIds(null), []);
   const togglePerson = useCallback(
     (personId: string) => {
+      // After a search, the keyboard would cover the selection bar.
+      Keyboard.dismiss();
       haptics.playFeedback('selection');
       setChosenIds((ids) => {
         const nextIds = new Set(ids);
@@ -37,7 +40,10 @@ export function useSelection(): Selection {
 
   return {
     selectedIds,
-    selectPeople: (personIds) => setChosenIds(new Set(personIds)),
+    selectPeople(personIds) {
+      Keyboard.dismiss();
+      setChosenIds(new Set(personIds));
+    },
     togglePerson,
     endSelection,
   };
