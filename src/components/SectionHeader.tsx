@@ -32,5 +32,5 @@ const styles = StyleSheet.create({
   },
   title: { flexShrink: 1, paddingVertical: spacing.xs },
   // Cancels the button's padding, so that its text aligns with the screen edge.
-  action: { marginRight: -spacing.sm },
+  action: { marginHorizontal: -spacing.sm },
 });

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { radii } from '../theme/metrics';
 import { createStylesHook } from '../theme/theme';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -23,6 +24,7 @@ export function SegmentedControl<Value>({
   role = 'radio',
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const hasTwoColumns = useIsLargeText() && options.length > 3;
   return (
     <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -35,7 +37,11 @@ export function SegmentedControl<Value>({
             {...(role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
             onPress={() => onChange(option.value)}
             hitSlop={{ top: 6, bottom: 6 }}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              hasTwoColumns && styles.halfWidth,
+              isSelected && styles.selected,
+            ]}
           >
             <Text
               variant="secondaryStrong"
@@ -66,6 +72,7 @@ const useStyles = createStylesHook(({ colors, scheme }) => ({
     paddingHorizontal: 10,
     borderRadius: radii.featuredCard - 3,
   },
+  halfWidth: { flexBasis: '50%' },
   selected: {
     backgroundColor: scheme === 'dark' ? colors.background : colors.surface,
     boxShadow: '0 1px 2px #211C171A',

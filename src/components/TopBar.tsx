@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
   bar: { minHeight: TOP_BAR_HEIGHT, flexDirection: 'row', alignItems: 'center' },
   side: { flexGrow: 1, flexDirection: 'row' },
   endSide: { justifyContent: 'flex-end' },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, paddingHorizontal: spacing.sm },
   back: { minWidth: MIN_SIDE_WIDTH, paddingLeft: spacing.xs },
   actions: {
     minWidth: MIN_SIDE_WIDTH,
