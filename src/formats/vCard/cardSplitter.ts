@@ -12,7 +12,8 @@ export interface RawCard {
   isComplete: boolean;
 }
 
-const PROPERTY_NAME_PATTERN = /^(?:[\w-]+\.)?([\w-]+)(?:[;:]|\(CHARSET=)/;
+/** The group is lazy, because most properties have none. */
+const PROPERTY_NAME_PATTERN = /^(?:[\w-]+\.)??([\w-]+)(?:[;:]|\(CHARSET=)/;
 const QUOTED_PRINTABLE_HEADER_PATTERN = /^[^:]*[;=]QUOTED-PRINTABLE/i;
 const BEGIN_PATTERN = /BEGIN:\s*VCARD\s*$/i;
 const END_PATTERN = /^END:\s*VCARD/i;
@@ -117,7 +118,8 @@ export class CardSplitter {
       lastLine.text += `\n${text}`;
     } else if (text !== '') {
       this.hasSoftLineBreak = false;
-      const isQuotedPrintable = QUOTED_PRINTABLE_HEADER_PATTERN.test(text);
+      const isBareName = text[name.length] === ':';
+      const isQuotedPrintable = !isBareName && QUOTED_PRINTABLE_HEADER_PATTERN.test(text);
       this.lastLine = { name, text: isQuotedPrintable ? this.consumeSoftLineBreak(text) : text };
       lines.push(this.lastLine);
       this.isInAgentCard = name === 'agent' && BEGIN_PATTERN.test(text);

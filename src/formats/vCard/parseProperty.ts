@@ -26,8 +26,8 @@ type JCardProperty = [
 
 const HAS_BARE_PARAMETER_PATTERN = /^[^:"]*;[^=;:"]*[;:]/;
 const BARE_PARAMETER_PATTERN = /;([^=;]*)(?=;|$)/g;
-/** A quoted parameter can contain a colon, and the other two mark a value that needs decoding. */
-const COMPLEX_LINE_PATTERN = /\\|^[^:]*(?:"|QUOTED-PRINTABLE)/i;
+/** A quoted parameter can contain a colon, and the encoding marks a value that needs decoding. */
+const COMPLEX_HEADER_PATTERN = /"|QUOTED-PRINTABLE/i;
 /** Samsung writes a custom label as `TEL;X-CUSTOM(CHARSET=UTF-8,ENCODING=QUOTED-PRINTABLE,=41):`. */
 const SAMSUNG_LABEL_PATTERN =
   /^([^:]*;)X-CUSTOM\(CHARSET=UTF-8,ENCODING=QUOTED-PRINTABLE,([^):]*)\)/i;
@@ -58,8 +58,11 @@ function parseText(name: string, text: string): VCardProperty {
   if ((valueIndex || text.length) > MAX_HEADER_LENGTH) {
     throw new Error(`The header of ${name} is longer than ${MAX_HEADER_LENGTH} characters`);
   }
-  if (valueIndex === 0 || COMPLEX_LINE_PATTERN.test(text)) return parseLine(text);
-  const { types, group, parameters } = parseHeader(text.slice(0, valueIndex));
+  if (valueIndex === 0 || text.includes('\\')) return parseLine(text);
+  const header = text.slice(0, valueIndex);
+  const cachedProperty = emptyPropertiesByHeader.get(header);
+  if (!cachedProperty && COMPLEX_HEADER_PATTERN.test(header)) return parseLine(text);
+  const { types, group, parameters } = cachedProperty ?? parseAndCacheHeader(header);
   const values = splitValue(name, text.slice(valueIndex));
   return { value: values[0] ?? '', values, types, group, parameters };
 }
@@ -69,9 +72,7 @@ function splitValue(name: string, value: string): string[] {
   return separator ? value.split(separator) : [value];
 }
 
-function parseHeader(header: string): VCardProperty {
-  const cachedProperty = emptyPropertiesByHeader.get(header);
-  if (cachedProperty) return cachedProperty;
+function parseAndCacheHeader(header: string): VCardProperty {
   if (emptyPropertiesByHeader.size === MAX_CACHED_HEADER_COUNT) emptyPropertiesByHeader.clear();
   const property = parseLine(header);
   emptyPropertiesByHeader.set(header, property);

@@ -32,6 +32,7 @@ export async function readVCards(
       const cardCount = personCards.length + groupCards.length;
       assertContactCount(cardCount);
       if (!card.isGroup) drafts.push({ position: `Card ${cardCount}`, draft: card.draft });
+      if (runner.isYieldDue()) await runner.yieldNow(source.getProgress() * READ_PROGRESS_SHARE);
     }
     if (runner.isYieldDue()) await runner.yieldNow(source.getProgress() * READ_PROGRESS_SHARE);
   } while (text !== null);

@@ -39,9 +39,10 @@ export function fromCollections(collections: Collections, schemaVersion: number)
     const records = { ...collections, moments: collections.moments.flat(), settings };
     return createAppData(migrateRecords(records, schemaVersion) as AppRecords);
   }
+  const people = indexPeople(collections.people as readonly Person[]);
   return {
-    people: indexPeople(collections.people as readonly Person[]),
-    momentsByPersonId: joinMomentSegments(collections.moments as readonly MomentSegment[]),
+    people,
+    momentsByPersonId: joinMomentSegments(collections.moments as readonly MomentSegment[], people),
     circles: collections.circles as readonly Circle[],
     trips: collections.trips as readonly Trip[],
     settings: settings as Settings,

@@ -22,7 +22,10 @@ export function listMomentSegments(data: AppData): MomentSegment[] {
 }
 
 /** The inverse of `listMomentSegments`. It visits each segment, not each moment. */
-export function joinMomentSegments(segments: readonly MomentSegment[]): Map<string, MomentSegment> {
+export function joinMomentSegments(
+  segments: readonly MomentSegment[],
+  people: AppData['people'],
+): Map<string, MomentSegment> {
   const timelines = new Map<string, MomentSegment>();
   let startIndex = 0;
   while (startIndex < segments.length) {
@@ -32,8 +35,9 @@ export function joinMomentSegments(segments: readonly MomentSegment[]): Map<stri
     let endIndex = startIndex + 1;
     while (segments[endIndex]?.[0]?.personId === personId) endIndex += 1;
     const isSplit = endIndex - startIndex > 1;
+    // With the person's own string as the key, a lookup compares references instead of characters.
     timelines.set(
-      personId,
+      people.get(personId)?.id ?? personId,
       isSplit ? joinTimeline(segments.slice(startIndex, endIndex)) : firstSegment,
     );
     startIndex = endIndex;
