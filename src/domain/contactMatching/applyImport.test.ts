@@ -116,6 +116,23 @@ describe('a matched person', () => {
     ]);
   });
 
+  test('who has only a birth year keeps it beside the day and month of the card', async () => {
+    const draft = { birthday: { year: null, month: 3, day: 14 } };
+
+    const { people } = await importDrafts(createDataWith({ birthYear: 1990 }), [draft]);
+
+    expect(people).toMatchObject([{ birthDay: 14, birthMonth: 3, birthYear: 1990 }]);
+  });
+
+  test.each([
+    ['another year', { year: 1992, month: 3, day: 14 }],
+    ['a day that their year did not have', { year: null, month: 2, day: 29 }],
+  ])('who has only a birth year does not get a birthday with %s', async (_, birthday) => {
+    const { people } = await importDrafts(createDataWith({ birthYear: 1990 }), [{ birthday }]);
+
+    expect(people).toMatchObject([{ birthDay: null, birthMonth: null, birthYear: 1990 }]);
+  });
+
   test('keeps their reminder setting', async () => {
     const { people } = await importDrafts(createDataWith({}), [{}]);
     expect(people[0].isContactReminderDisabled).toBe(false);

@@ -2,7 +2,8 @@ import type { ImportedContact } from '../contactImport/importedContact';
 import { quoteValue } from '../contactImport/valueLimiter';
 import { findCountry } from '../locations/countries';
 import { toLocationKey } from '../locations/toLocationKey';
-import type { PersonFields } from '../people/person';
+import { hasValidBirthday } from '../people/listBirthdayErrors';
+import type { Person, PersonFields } from '../people/person';
 import {
   EMAIL_LIST,
   FOLLOW_UP_LIST,
@@ -35,11 +36,7 @@ const IMPORTED_FOLLOW_UP_LIST: typeof FOLLOW_UP_LIST = {
  * Returns `person` with its empty fields filled from `card` and its lists extended. A field that
  * does not change keeps its identity. The photo, circles and moments are left to the caller.
  */
-export function fillPerson<Fields extends PersonFields>(
-  person: Fields,
-  card: ImportedContact,
-  context: FillContext,
-): Fields {
+export function fillPerson(person: Person, card: ImportedContact, context: FillContext): Person {
   const addId = <Item>(item: Item): Item & { id: string } => ({ id: context.createId(), ...item });
   const keepItem = <Item>(item: Item): Item => item;
   const hasOwnInterval = person.contactIntervalDays !== null || person.isContactReminderDisabled;
@@ -105,17 +102,28 @@ function fillText(
 }
 
 function fillBirthday(
-  person: PersonFields,
-  { birthDay, birthMonth, birthYear }: ImportedContact,
+  person: Person,
+  card: ImportedContact,
   { report }: FillContext,
 ): Partial<PersonFields> {
-  if (birthDay === null) return {};
-  if (person.birthDay === null) return { birthDay, birthMonth, birthYear };
-  const isSameDay = person.birthDay === birthDay && person.birthMonth === birthMonth;
-  if (isSameDay && person.birthYear === null) return { birthYear };
-  if (!isSameDay || (birthYear !== null && birthYear !== person.birthYear)) {
-    report(describeKeptValue('The birthday'));
-  }
+  if (card.birthDay === null) return {};
+  const birthday = {
+    birthDay: card.birthDay,
+    birthMonth: card.birthMonth,
+    birthYear: card.birthYear ?? person.birthYear,
+  };
+  const isDifferentDay =
+    person.birthDay !== null &&
+    (person.birthDay !== card.birthDay || person.birthMonth !== card.birthMonth);
+  const isDifferentYear = person.birthYear !== null && person.birthYear !== birthday.birthYear;
+  // The card's day and month may not exist, or not have passed, in the person's year.
+  const isInvalid =
+    person.birthDay === null &&
+    person.birthYear !== null &&
+    !hasValidBirthday({ ...person, ...birthday });
+  if (!isDifferentDay && !isDifferentYear && !isInvalid) return birthday;
+
+  report(describeKeptValue('The birthday'));
   return {};
 }
 

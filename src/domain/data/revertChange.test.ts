@@ -45,6 +45,15 @@ test('reverting keeps a later edit of the same field', () => {
   expect(reverted.people.get(ben.id)?.city).toBe('Paris');
 });
 
+test('reverting keeps a birthday whose day was edited meanwhile', () => {
+  const after = putPeople(before, [{ ...ben, birthDay: 14, birthMonth: 3 }]);
+  const current = putPeople(after, [{ ...ben, birthDay: 15, birthMonth: 3 }]);
+
+  const reverted = revertChange(current, { before, after });
+
+  expect(reverted.people.get(ben.id)).toMatchObject({ birthDay: 15, birthMonth: 3 });
+});
+
 test('reverting a circle deletion restores its memberships', () => {
   const after = removeCircle(before, circle.id, NOW);
 

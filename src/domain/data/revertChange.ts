@@ -4,6 +4,7 @@ import { mergeCircles } from '../backup/mergeCircles';
 import { remapCircleIds } from '../backup/remapCircleIds';
 import type { Circle } from '../circles/circle';
 import { compareMoments, type Moment } from '../moments/moment';
+import { hasValidBirthday } from '../people/listBirthdayErrors';
 import { type Person, personSchema } from '../people/person';
 import { type AppData, getMoments, sortCircles } from './appData';
 import { revertFields } from './revertFields';
@@ -54,11 +55,15 @@ function revertMoments(
   return momentsByPersonId;
 }
 
-/** Keeps `current` when a restored item no longer fits in a list that was filled up meanwhile. */
+/**
+ * Keeps `current` when the restored and the edited values are invalid together: a list that was
+ * filled up meanwhile, or part of a birthday.
+ */
 function revertPerson(current: Person, before: Person, after: Person): Person {
   const reverted = revertFields(current, before, after);
   const isCombined = reverted !== before && reverted !== current;
-  return isCombined && !v.is(personSchema, reverted) ? current : reverted;
+  if (!isCombined) return reverted;
+  return v.is(personSchema, reverted) && hasValidBirthday(reverted) ? reverted : current;
 }
 
 /**

@@ -64,6 +64,31 @@ test('a phone number that both have is kept once', () => {
   expect(person.phones.map(({ value }) => value)).toEqual(['+44 20 7946 0001', '555 0100']);
 });
 
+test('two different list items with one id get different ids', () => {
+  const { person } = mergeFields(
+    { giftIdeas: [{ id: 'gift', title: 'Red kite' }] },
+    { giftIdeas: [{ id: 'gift', title: 'Kite' }] },
+  );
+
+  expect(person.giftIdeas).toEqual([
+    { id: 'gift', title: 'Red kite' },
+    { id: expect.stringMatching(/^id-/), title: 'Kite' },
+  ]);
+});
+
+test.each([
+  ['first', null],
+  ['second', 'America/Chicago'],
+] as const)('choosing the %s of two locations gives the time zone %s', (location, timeZone) => {
+  const { person } = mergeFields(
+    { city: 'Lyon' },
+    { city: 'Smallville', timeZone: 'America/Chicago' },
+    { choices: { location } },
+  );
+
+  expect(person.timeZone).toBe(timeZone);
+});
+
 test('both timelines are kept, with a shared moment once', () => {
   const moments = [
     buildMoment({ personId: 'first', title: 'Dinner' }),

@@ -29,8 +29,26 @@ export function applyMerge(
     })),
   );
   const moments = movedMoments.map((moment) => ({ ...moment, ...recordFields }));
-  const merged = putPeople(removePeople(data, [removedPersonId]), [{ ...person, updatedAt: now }]);
+  const mergedPerson = {
+    ...person,
+    importantDates: replaceRepeatedIds(person.importantDates, createId),
+    followUps: replaceRepeatedIds(person.followUps, createId),
+    giftIdeas: replaceRepeatedIds(person.giftIdeas, createId),
+    updatedAt: now,
+  };
+  const merged = putPeople(removePeople(data, [removedPersonId]), [mergedPerson]);
   return putMoments(merged, [...moments, ...overflowMoments]);
+}
+
+/** Two people share an item's id when a backup has brought one back after an earlier merge. */
+function replaceRepeatedIds<Item extends { id: string }>(
+  items: readonly Item[],
+  createId: () => string,
+): Item[] {
+  return items.map((item, index) => {
+    const isRepeated = items.findIndex(({ id }) => id === item.id) < index;
+    return isRepeated ? { ...item, id: createId() } : item;
+  });
 }
 
 /** Returns as few notes as hold `values`, one per line. */

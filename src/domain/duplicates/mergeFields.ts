@@ -28,11 +28,13 @@ export function isTextField(field: MergeField): field is 'howMet' | 'notes' {
   return field === 'howMet' || field === 'notes';
 }
 
-/** Returns the fields in which each person has something that the other lacks. */
+/** Returns whether each person has something in `field` that the other lacks. */
+export function hasMergeConflict(first: Person, second: Person, field: MergeField): boolean {
+  return !containsField(first, second, field) && !containsField(second, first, field);
+}
+
 export function listMergeConflicts(first: Person, second: Person): MergeField[] {
-  return MERGE_FIELDS.filter(
-    (field) => !containsField(first, second, field) && !containsField(second, first, field),
-  );
+  return MERGE_FIELDS.filter((field) => hasMergeConflict(first, second, field));
 }
 
 /** Returns the choice that loses the least. */

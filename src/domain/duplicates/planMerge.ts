@@ -20,10 +20,13 @@ import { PERSON_LIMITS } from '../people/personLimits';
 import { countCharacters } from '../text/countCharacters';
 import {
   getDefaultChoice,
+  hasMergeConflict,
   isTextField,
   listFieldKeys,
   MERGE_FIELDS,
+  type MergeChoice,
   type MergeChoices,
+  type MergeField,
 } from './mergeFields';
 
 const TEXT_FIELDS = {
@@ -82,7 +85,7 @@ function chooseFields(
   let person = first;
   const overflows: MergeOverflow[] = [];
   for (const field of MERGE_FIELDS) {
-    const choice = choices[field] ?? getDefaultChoice(first, second, field);
+    const choice = resolveChoice(first, second, field, choices);
     if (choice === 'second') {
       for (const key of listFieldKeys(field)) person = { ...person, [key]: second[key] };
     } else if (choice === 'both' && isTextField(field)) {
@@ -93,6 +96,21 @@ function chooseFields(
     }
   }
   return { person, overflows };
+}
+
+/** A picked time zone belongs to its location, so it follows the choice between two locations. */
+function resolveChoice(
+  first: Person,
+  second: Person,
+  field: MergeField,
+  choices: MergeChoices,
+): MergeChoice {
+  const followsLocation =
+    field === 'timeZone' &&
+    hasMergeConflict(first, second, 'location') &&
+    !hasMergeConflict(first, second, 'timeZone');
+  const decidingField = followsLocation ? 'location' : field;
+  return choices[decidingField] ?? getDefaultChoice(first, second, decidingField);
 }
 
 function uniteLists(

@@ -3,6 +3,7 @@ import {
   createCalendarDate,
   getDateParts,
   getDaysInMonth,
+  toCalendarDate,
 } from '../dates/calendarDate';
 import type { Person } from './person';
 import { PERSON_LIMITS } from './personLimits';
@@ -24,6 +25,11 @@ export function listBirthdayErrors(birthday: BirthdayFields, today: CalendarDate
     ['birthYear', getYearError(birthday, today)],
   ];
   return messages.flatMap(([field, message]) => (message ? [{ field, message }] : []));
+}
+
+/** Returns whether the birthday was valid on the day on which `person` was last saved. */
+export function hasValidBirthday(person: Person): boolean {
+  return listBirthdayErrors(person, toCalendarDate(new Date(person.updatedAt))).length === 0;
 }
 
 function getDayError({ birthDay, birthMonth }: BirthdayFields): string | null {

@@ -1,18 +1,23 @@
 import type { Circle } from '../../domain/circles/circle';
 import { formatContactInterval } from '../../domain/formatting/durations';
 import type { PersonFields } from '../../domain/people/person';
+import { PERSON_LIMITS } from '../../domain/people/personLimits';
 import type { Store } from '../store';
 import { describePeople, updatePeople } from './people';
 
+/** Skips a person who is already in as many circles as a record can hold. */
 export function setCircleMembership(
   store: Store,
   personIds: readonly string[],
   circle: Circle,
   isMember: boolean,
 ): void {
-  const changedIds = personIds.filter(
-    (id) => store.state.data.people.get(id)?.circleIds.includes(circle.id) !== isMember,
-  );
+  const { people } = store.state.data;
+  const changedIds = personIds.filter((id) => {
+    const circleIds = people.get(id)?.circleIds;
+    if (!circleIds || circleIds.includes(circle.id) === isMember) return false;
+    return !isMember || circleIds.length < PERSON_LIMITS.circleCount;
+  });
   const message = `${describePeople(store, changedIds)} ${isMember ? 'added to' : 'removed from'} ${circle.name}`;
   updatePeople(
     store,

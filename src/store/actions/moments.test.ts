@@ -1,7 +1,7 @@
-import { buildPerson, TODAY } from '../../../test/fixtures/records';
+import { buildMoment, buildPerson, TODAY } from '../../../test/fixtures/records';
 import { createBackupStore } from '../../../test/support/backupStore';
-import { getMoments } from '../../domain/data/appData';
-import { addMoments, recordContact } from './moments';
+import { getMoments, toAppRecords } from '../../domain/data/appData';
+import { addMoments, recordContact, updateMoment } from './moments';
 
 jest.useFakeTimers();
 
@@ -21,4 +21,30 @@ test('addMoments skips a person who no longer exists', async () => {
     'Added',
   );
   expect([...store.state.data.momentsByPersonId.keys()]).toEqual(['mara']);
+});
+
+describe('updateMoment after an Undo during the edit', () => {
+  const fields = { kind: 'Call', date: TODAY, title: 'Edited', note: null } as const;
+  const editedMoment = buildMoment({ personId: 'mara' });
+
+  test('updates the moment on the timeline that now holds it', async () => {
+    const store = await createBackupStore({
+      people: [buildPerson({ id: 'mara' }), buildPerson({ id: 'noe' })],
+      moments: [{ ...editedMoment, personId: 'noe' }],
+    });
+
+    updateMoment(store, editedMoment, fields);
+
+    expect(toAppRecords(store.state.data).moments).toMatchObject([
+      { personId: 'noe', title: 'Edited' },
+    ]);
+  });
+
+  test('adds no moment when its person no longer exists', async () => {
+    const store = await createBackupStore();
+
+    updateMoment(store, editedMoment, fields);
+
+    expect(toAppRecords(store.state.data).moments).toEqual([]);
+  });
 });

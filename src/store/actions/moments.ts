@@ -1,5 +1,5 @@
 import { endObsoleteSnoozes } from '../../domain/contact/endObsoleteSnoozes';
-import { getMoments } from '../../domain/data/appData';
+import { type AppData, getMoments } from '../../domain/data/appData';
 import { putMoments, removeMoment } from '../../domain/data/mutations';
 import type { Moment, MomentFields } from '../../domain/moments/moment';
 import { hasContactMoment } from '../../domain/timeline/hasContactMoment';
@@ -46,8 +46,12 @@ export function addMoments(
 }
 
 export function updateMoment(store: Store, moment: Moment, fields: MomentFields): void {
-  const updatedMoment = { ...moment, ...fields, updatedAt: getTimestamp(store) };
-  applyChange(store, putMoments(store.state.data, [updatedMoment]));
+  const { data } = store.state;
+  // An Undo can move the moment to another person, or remove its person, while the editor is open.
+  const personId = findOwnerId(data, moment) ?? moment.personId;
+  if (!data.people.has(personId)) return;
+  const updatedMoment = { ...moment, ...fields, personId, updatedAt: getTimestamp(store) };
+  applyChange(store, putMoments(data, [updatedMoment]));
 }
 
 export function deleteMoment(store: Store, moment: Moment): void {
@@ -63,4 +67,11 @@ export function recordContact(store: Store, personId: string): void {
   }
   const fields: MomentFields = { kind: 'Contact', date: today, title: 'Talked', note: null };
   addMoments(store, [personId], fields, `Talked to ${describePeople(store, [personId])} today`);
+}
+
+/** Searches all timelines only when the moment has left the one of `moment.personId`. */
+function findOwnerId(data: AppData, moment: Moment): string | undefined {
+  const isOwner = (personId: string): boolean =>
+    getMoments(data, personId).some(({ id }) => id === moment.id);
+  return isOwner(moment.personId) ? moment.personId : [...data.people.keys()].find(isOwner);
 }
