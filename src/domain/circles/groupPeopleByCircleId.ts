@@ -1,3 +1,4 @@
+import { addToGroup } from '../data/addToGroup';
 import type { AppData } from '../data/appData';
 import type { Person } from '../people/person';
 
@@ -5,11 +6,7 @@ import type { Person } from '../people/person';
 export function groupPeopleByCircleId(people: AppData['people']): Map<string, Person[]> {
   const groups = new Map<string, Person[]>();
   for (const person of people.values()) {
-    for (const circleId of person.circleIds) {
-      const members = groups.get(circleId);
-      if (members) members.push(person);
-      else groups.set(circleId, [person]);
-    }
+    for (const circleId of person.circleIds) addToGroup(groups, circleId, person);
   }
   return groups;
 }

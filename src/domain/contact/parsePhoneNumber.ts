@@ -1,3 +1,5 @@
+import { countDigits } from '../text/countDigits';
+
 export interface DialableNumber {
   /** ASCII digits, with an optional leading `+`. */
   number: string;
@@ -68,8 +70,4 @@ function convertLetters(text: string): string {
 
 function getKeypadDigit(letter: string): string {
   return String(KEYPAD_LETTERS.findIndex((letters) => letters.includes(letter)));
-}
-
-function countDigits(text: string): number {
-  return text.replace(/\D/g, '').length;
 }

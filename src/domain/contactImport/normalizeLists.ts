@@ -28,6 +28,7 @@ export const PHONE_RULE: LabeledListRule = {
   pluralLabel: 'phone numbers',
   maxLength: LIMITS.phoneLength,
   maxCount: LIMITS.phoneCount,
+  // Stricter than `toPhoneKey`: a card that has a number in two notations keeps both.
   getKey: ({ value }) => value.replace(PHONE_PUNCTUATION_PATTERN, '') || value,
 };
 

@@ -3,6 +3,7 @@ import { compareMoments, type Moment } from '../moments/moment';
 import type { Person } from '../people/person';
 import { DEFAULT_SETTINGS, type Settings } from '../settings/settings';
 import type { Trip } from '../trips/trip';
+import { addToGroup } from './addToGroup';
 
 /**
  * Everything that the user has recorded. It is immutable: a change creates a new value that shares
@@ -61,11 +62,7 @@ export function getMoments(data: AppData, personId: string): readonly Moment[] {
 
 export function groupMomentsByPersonId(moments: readonly Moment[]): Map<string, Moment[]> {
   const groups = new Map<string, Moment[]>();
-  for (const moment of moments) {
-    const group = groups.get(moment.personId);
-    if (group) group.push(moment);
-    else groups.set(moment.personId, [moment]);
-  }
+  for (const moment of moments) addToGroup(groups, moment.personId, moment);
   return groups;
 }
 

@@ -12,6 +12,7 @@ export interface DateParts {
 }
 
 const MILLISECONDS_PER_DAY = 86_400_000;
+const ANY_LEAP_YEAR = 2000;
 const CALENDAR_DATE_PATTERN = /^[1-9]\d{3}-\d{2}-\d{2}$/;
 
 export function createCalendarDate(year: number, month: number, day: number): CalendarDate {
@@ -38,6 +39,11 @@ export function isLeapYear(year: number): boolean {
 export function getDaysInMonth(year: number, month: number): number {
   if (month === 2) return isLeapYear(year) ? 29 : 28;
   return month === 4 || month === 6 || month === 9 || month === 11 ? 30 : 31;
+}
+
+/** The month's length for a date without a year, in which 29 February is valid. */
+export function getMaxDaysInMonth(month: number): number {
+  return getDaysInMonth(ANY_LEAP_YEAR, month);
 }
 
 export function isValidCalendarDate(text: string): boolean {

@@ -1,3 +1,4 @@
+import { addToGroup } from '../data/addToGroup';
 import type { Coordinates } from './distance';
 import { type CountryCities, loadCitiesByCountryCode } from './locationDataset';
 import { toLocationKey } from './toLocationKey';
@@ -94,11 +95,7 @@ function decodeCities(countryCode: string, encoded: CountryCities | undefined): 
 function groupCitiesByKey(cities: readonly City[]): Map<string, City[]> {
   const citiesByKey = new Map<string, City[]>();
   for (const city of cities) {
-    for (const key of city.keys) {
-      const group = citiesByKey.get(key);
-      if (group) group.push(city);
-      else citiesByKey.set(key, [city]);
-    }
+    for (const key of city.keys) addToGroup(citiesByKey, key, city);
   }
   return citiesByKey;
 }

@@ -3,6 +3,7 @@ import {
   createCalendarDate,
   getDateParts,
   getDaysInMonth,
+  getMaxDaysInMonth,
   toCalendarDate,
 } from '../dates/calendarDate';
 import type { Person } from './person';
@@ -14,8 +15,6 @@ export interface BirthdayError {
   field: keyof BirthdayFields;
   message: string;
 }
-
-const ANY_LEAP_YEAR = 2000;
 
 /** Returns at most one error per field. An empty list means that the birthday is valid or absent. */
 export function listBirthdayErrors(birthday: BirthdayFields, today: CalendarDate): BirthdayError[] {
@@ -34,7 +33,7 @@ export function hasValidBirthday(person: Person): boolean {
 
 function getDayError({ birthDay, birthMonth }: BirthdayFields): string | null {
   if (birthDay === null) return birthMonth === null ? null : 'Add the day too';
-  const dayCount = getDaysInMonth(ANY_LEAP_YEAR, birthMonth ?? 1);
+  const dayCount = getMaxDaysInMonth(birthMonth ?? 1);
   if (birthDay >= 1 && birthDay <= dayCount) return null;
   return birthMonth === null ? 'Day must be 1–31' : `That month has days 1–${dayCount}`;
 }

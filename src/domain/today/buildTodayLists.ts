@@ -1,10 +1,10 @@
 import { getLastContactDate } from '../contact/contactStatus';
 import { type AppData, getMoments } from '../data/appData';
 import { addDays, type CalendarDate } from '../dates/calendarDate';
+import { compareByDateAndName } from '../events/compareByDateAndName';
 import { isCelebratedBirthday } from '../events/describeEvent';
 import { listEvents, type PersonEvent } from '../events/listEvents';
 import type { Person } from '../people/person';
-import { compareNames } from '../text/compareNames';
 import { buildContactLists, type ContactLists } from './buildContactLists';
 import { listActivePeople } from './listActivePeople';
 import { type DueFollowUp, listDueFollowUps } from './listDueFollowUps';
@@ -43,7 +43,7 @@ export function buildTodayLists(data: AppData, today: CalendarDate): TodayLists 
   });
   return {
     todayEvents,
-    missedBirthdays: createRankedList(missedBirthdays, compareByDate, COLLAPSED_TASK_COUNT),
+    missedBirthdays: createRankedList(missedBirthdays, compareByDateAndName, COLLAPSED_TASK_COUNT),
     dueFollowUps,
     upcomingEvents,
     ...buildContactLists(data, today),
@@ -75,17 +75,12 @@ function buildDatedLists(
     windowDays,
     pastBirthdays: events.filter((event) => event.date < today && isCelebratedBirthday(event)),
     todayEvents: createRankedList(todayEvents, compareTodayEvents, COLLAPSED_EVENT_COUNT),
-    dueFollowUps: createRankedList<DueFollowUp>(dueFollowUps, compareByDate, COLLAPSED_TASK_COUNT),
-    upcomingEvents: createRankedList(upcomingEvents, compareByDate, COLLAPSED_EVENT_COUNT),
+    dueFollowUps: createRankedList(dueFollowUps, compareByDateAndName, COLLAPSED_TASK_COUNT),
+    upcomingEvents: createRankedList(upcomingEvents, compareByDateAndName, COLLAPSED_EVENT_COUNT),
   };
-}
-
-function compareByDate<Item extends PersonEvent | DueFollowUp>(first: Item, second: Item): number {
-  if (first.date !== second.date) return first.date < second.date ? -1 : 1;
-  return compareNames(first.person.name, second.person.name);
 }
 
 function compareTodayEvents(first: PersonEvent, second: PersonEvent): number {
   const rankDifference = Number(isCelebratedBirthday(second)) - Number(isCelebratedBirthday(first));
-  return rankDifference || compareByDate(first, second);
+  return rankDifference || compareByDateAndName(first, second);
 }

@@ -1,13 +1,12 @@
+import { memoizeByIdentity } from '../caching/memoizeByIdentity';
 import type { AppData } from '../data/appData';
 import type { Person } from '../people/person';
 
-const activePeopleCache = new WeakMap<AppData['people'], readonly Person[]>();
+const filterActivePeople = memoizeByIdentity((people: AppData['people']): readonly Person[] =>
+  Array.from(people.values()).filter((person) => !person.isArchived),
+);
 
 /** Lists everyone who is not archived. The same `people` map gives the same array. */
 export function listActivePeople({ people }: Pick<AppData, 'people'>): readonly Person[] {
-  const activePeople =
-    activePeopleCache.get(people) ??
-    Array.from(people.values()).filter((person) => !person.isArchived);
-  activePeopleCache.set(people, activePeople);
-  return activePeople;
+  return filterActivePeople(people);
 }

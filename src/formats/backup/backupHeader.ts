@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { InvalidBackupError, NewerBackupError } from '../../domain/backup/backupErrors';
 import { SCHEMA_VERSION } from '../../domain/settings/settings';
 import { timestampSchema } from '../../domain/validation/fieldSchemas';
+import { isJsonObject } from '../isJsonObject';
 import { BACKUP_FORMAT, type RawBackup } from './backupFormat';
 
 export const HEADER_KEYS = ['format', 'schemaVersion', 'exportedAt', 'settings'] as const;
@@ -35,8 +36,4 @@ export function parseHeader(
   }
   if (!isJsonObject(settings)) throw new InvalidBackupError('It has no “settings”.');
   return { schemaVersion, exportedAt: exportedAt.output, settings };
-}
-
-export function isJsonObject(value: unknown): value is Record<string, unknown> {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
 }

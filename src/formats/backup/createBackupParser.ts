@@ -2,19 +2,14 @@ import { InvalidBackupError } from '../../domain/backup/backupErrors';
 import { BACKUP_LIMITS } from '../../domain/backup/backupLimits';
 import { formatByteCount } from '../../domain/backup/formatByteCount';
 import { formatCount } from '../../domain/formatting/formatCount';
+import { isJsonObject } from '../isJsonObject';
 import {
   COLLECTION_NAMES,
   type CollectionName,
   isCollectionName,
   type RawBackup,
 } from './backupFormat';
-import {
-  checkPartialHeader,
-  HEADER_KEYS,
-  type HeaderFields,
-  isJsonObject,
-  parseHeader,
-} from './backupHeader';
+import { checkPartialHeader, HEADER_KEYS, type HeaderFields, parseHeader } from './backupHeader';
 import { createJsonStream } from './createJsonStream';
 
 const PATHS = [

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { InvalidBackupError } from '../../domain/backup/backupErrors';
 import type { TaskRunner } from '../../domain/tasks/taskRunner';
-import { isJsonObject } from './backupHeader';
+import { isJsonObject } from '../isJsonObject';
 
 const MAX_QUOTED_NAME_LENGTH = 40;
 

@@ -12,7 +12,7 @@ const PHOTO_WEIGHT = 100;
 
 export interface BackupWriterIo {
   readPhotoBase64(fileName: string): Promise<string>;
-  writeBytes(bytes: Uint8Array): Promise<void>;
+  writeText(text: string): Promise<void>;
 }
 
 /** Writes one record per line, and holds at most one photo in memory. */
@@ -22,10 +22,9 @@ export async function writeBackup(
   io: BackupWriterIo,
   runner: TaskRunner,
 ): Promise<void> {
-  const encoder = new TextEncoder();
   const totalWeight = getTotalWeight(records);
   let writtenWeight = 0;
-  let text = openObject({
+  let text = serializeUnclosedObject({
     format: BACKUP_FORMAT,
     schemaVersion: SCHEMA_VERSION,
     exportedAt,
@@ -41,14 +40,14 @@ export async function writeBackup(
       separator = ',\n';
       writtenWeight += isPerson && record.photoUri !== null ? 1 + PHOTO_WEIGHT : 1;
       if (text.length >= CHUNK_LENGTH) {
-        await io.writeBytes(encoder.encode(text));
+        await io.writeText(text);
         text = '';
       }
       if (runner.isYieldDue()) await runner.yieldNow(writtenWeight / totalWeight);
     }
     text += '\n]';
   }
-  await io.writeBytes(encoder.encode(`${text}}\n`));
+  await io.writeText(`${text}}\n`);
 }
 
 function getTotalWeight(records: AppRecords): number {
@@ -62,7 +61,6 @@ async function serializePerson(person: Person, io: BackupWriterIo): Promise<stri
   return JSON.stringify({ ...person, photoData });
 }
 
-/** Returns the JSON of `fields` without its closing brace. */
-function openObject(fields: object): string {
+function serializeUnclosedObject(fields: object): string {
   return JSON.stringify(fields).slice(0, -1);
 }

@@ -5,14 +5,13 @@ import {
   type CalendarDate,
   createCalendarDate,
   getDateParts,
-  getDaysInMonth,
+  getMaxDaysInMonth,
 } from '../../domain/dates/calendarDate';
 import { findMonthByName } from './findMonthByName';
 
 /** What a text means in each order. `null` marks an order in which it is not a date. */
 export type DateReadings = Record<DateOrder, DraftDate | null>;
 
-const ANY_LEAP_YEAR = 2000;
 const MAX_DATE_TEXT_LENGTH = 80;
 const SPREADSHEET_EPOCH = '1899-12-30';
 
@@ -104,7 +103,7 @@ function createDate(
 ): DraftDate | null {
   const month = Number(monthText);
   const day = Number(dayText);
-  if (!(month >= 1 && month <= 12 && day >= 1 && day <= getDaysInMonth(ANY_LEAP_YEAR, month))) {
+  if (!(month >= 1 && month <= 12 && day >= 1 && day <= getMaxDaysInMonth(month))) {
     return null;
   }
   const year = Number(yearText);

@@ -1,4 +1,5 @@
 import type { CsvField } from '../../domain/contactImport/csvColumn';
+import { countDigits } from '../../domain/text/countDigits';
 
 /** Keeper's own export puts one item on each line of a cell, since no item contains a line break. */
 export const KEEPER_ITEM_SEPARATOR = '\n';
@@ -11,7 +12,6 @@ const SEPARATORS_BY_FIELD: Partial<Record<CsvField, RegExp>> = {
 };
 
 const MIN_PHONE_DIGIT_COUNT = 7;
-const NON_DIGIT_PATTERN = /\D/g;
 const BRACKETED_ADDRESS_PATTERN = /<([^<>]+)>\s*$/;
 
 /** Returns the items of a cell that can hold several. */
@@ -31,9 +31,7 @@ function splitPhoneNumbers(line: string): string[] {
 
 function splitIntoWholeNumbers(text: string, separator: RegExp): string[] {
   const parts = text.split(separator).filter((part) => part.trim() !== '');
-  const isWholeNumber = (part: string): boolean =>
-    part.replace(NON_DIGIT_PATTERN, '').length >= MIN_PHONE_DIGIT_COUNT;
-  return parts.every(isWholeNumber) ? parts : [text];
+  return parts.every((part) => countDigits(part) >= MIN_PHONE_DIGIT_COUNT) ? parts : [text];
 }
 
 function splitEmailAddresses(text: string): string[] {

@@ -1,13 +1,12 @@
 import { type CalendarDate, isValidCalendarDate } from '../../domain/dates/calendarDate';
+import { isJsonObject } from '../isJsonObject';
 
 /** A JSON object from the export. Every key is optional and can hold a value of any type. */
 export type JsonObject = Readonly<Partial<Record<string, unknown>>>;
 
 /** Returns an empty object for any other value. PHP writes an empty object as `[]`. */
 export function toObject(value: unknown): JsonObject {
-  return typeof value === 'object' && value !== null && !Array.isArray(value)
-    ? (value as JsonObject)
-    : {};
+  return isJsonObject(value) ? value : {};
 }
 
 export function toArray(value: unknown): unknown[] {

@@ -83,6 +83,7 @@ export async function parseMonicaAccount(
   return createAccount([...collectionsByIndex.values()], toObject(header.instance));
 }
 
+/** The parser's stack grows with each level, so unbounded nesting would exhaust the memory. */
 function createDepthLimitedParser(): JSONParser {
   const parser = new JSONParser({ paths: PATHS, keepStack: false });
   let depth = 0;

@@ -1,4 +1,5 @@
 import type { ImportIssue } from '../../domain/contactImport/importedContact';
+import { addToGroup } from '../../domain/data/addToGroup';
 import { capitalize } from '../contacts/capitalize';
 import {
   assertContactCount,
@@ -62,9 +63,8 @@ function groupRelationshipLines(
   for (const { type, contact_is, of_contact } of relationships) {
     const relativeName = namesByUuid.get(of_contact);
     if (!relativeName) continue;
-    const lines = linesByUuid.get(contact_is) ?? [];
-    lines.push(`${capitalize(toText(type).replaceAll('_', ' ')) || 'Related'}: ${relativeName}`);
-    linesByUuid.set(contact_is, lines);
+    const label = capitalize(toText(type).replaceAll('_', ' ')) || 'Related';
+    addToGroup(linesByUuid, contact_is, `${label}: ${relativeName}`);
   }
   return linesByUuid;
 }

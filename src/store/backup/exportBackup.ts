@@ -3,15 +3,16 @@ import type { BackupWarning } from '../../domain/backup/backupWarning';
 import { type AppData, type AppRecords, toAppRecords } from '../../domain/data/appData';
 import type { Timestamp } from '../../domain/dates/calendarDate';
 import type { Person } from '../../domain/people/person';
+import { createPhaseRunner } from '../../domain/tasks/taskPhases';
 import type { TaskOptions, TaskRunner } from '../../domain/tasks/taskRunner';
 import { COLLECTION_NAMES } from '../../formats/backup/backupFormat';
 import { writeBackup } from '../../formats/backup/writeBackup';
 import type { FileLocation } from '../../services/fileStorage';
 import { getTimestamp } from '../changes';
+import { writeTextFile } from '../files/writeTextFile';
 import { getPhotoLocation } from '../photos/savePhoto';
 import type { Store } from '../store';
 import { checkFreeSpace } from './checkFreeSpace';
-import { createPhaseRunner } from './createPhaseRunner';
 import { deleteUnusedFiles } from './deleteUnusedFiles';
 import { type BackupFile, readBackupFile } from './readBackupFile';
 
@@ -86,28 +87,18 @@ async function inspectPhotos(
 }
 
 /** Returns the number of bytes written. */
-async function writeFile(
+function writeFile(
   { services: { fileStorage } }: Store,
   file: FileLocation,
   records: AppRecords,
   exportedAt: Timestamp,
   runner: TaskRunner,
 ): Promise<number> {
-  const writer = await fileStorage.openWriter(file);
-  let byteCount = 0;
-  const io = {
-    readPhotoBase64: (fileName: string) => fileStorage.readBase64(getPhotoLocation(fileName)),
-    writeBytes(bytes: Uint8Array): Promise<void> {
-      byteCount += bytes.length;
-      return writer.write(bytes);
-    },
-  };
-  try {
-    await writeBackup(records, exportedAt, io, runner);
-  } finally {
-    await writer.close();
-  }
-  return byteCount;
+  const readPhotoBase64 = (fileName: string): Promise<string> =>
+    fileStorage.readBase64(getPhotoLocation(fileName));
+  return writeTextFile(fileStorage, file, (writeText) =>
+    writeBackup(records, exportedAt, { readPhotoBase64, writeText }, runner),
+  );
 }
 
 /** Reads the file as an import would, and throws unless it holds what `expected` does. */

@@ -8,6 +8,7 @@ import { createTaskRunner, type TaskOptions } from '../../domain/tasks/taskRunne
 import type { EmbeddedPhoto } from '../../formats/backup/createBackupParser';
 import type { ValidBackup } from '../../formats/backup/validateBackup';
 import type { PickedFile } from '../../services/filePicker';
+import { createPhotoName } from '../photos/savePhoto';
 import type { Store } from '../store';
 import { checkFreeSpace } from './checkFreeSpace';
 import { deleteUnusedFiles } from './deleteUnusedFiles';
@@ -46,7 +47,7 @@ export async function stageBackup(
   const photoFileNames = new Map<number, string | null>();
 
   async function stageEmbeddedPhoto({ personIndex, base64 }: EmbeddedPhoto): Promise<void> {
-    const fileName = `${store.services.idGenerator.createId()}.jpg`;
+    const fileName = createPhotoName(store);
     createdFileNames.push(fileName);
     const isImage = await stagePhoto(store, base64, fileName);
     photoFileNames.set(personIndex, isImage ? fileName : null);

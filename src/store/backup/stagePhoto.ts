@@ -1,7 +1,7 @@
-import { isCompleteJpeg, normalizeBase64 } from '../../formats/backup/photoData';
+import { isCompleteJpeg, normalizeBase64 } from '../../formats/base64Photo';
 import type { FileLocation } from '../../services/fileStorage';
+import { encodeBase64Photo } from '../photos/encodeBase64Photo';
 import type { Store } from '../store';
-import { deleteUnusedFiles } from './deleteUnusedFiles';
 
 /** A longer value cannot be a photo that the app has already resized. */
 const MAX_RESIZED_BASE64_LENGTH = 2_000_000;
@@ -19,23 +19,12 @@ export async function stagePhoto(
   photoData: string,
   fileName: string,
 ): Promise<boolean> {
-  const { fileStorage, photoEncoder } = store.services;
   const destination = getStagedPhotoLocation(fileName);
   const base64 = normalizeBase64(photoData);
   if (base64 === null) return false;
   if (base64.length <= MAX_RESIZED_BASE64_LENGTH && isCompleteJpeg(base64)) {
-    await fileStorage.writeBase64(destination, base64);
+    await store.services.fileStorage.writeBase64(destination, base64);
     return true;
   }
-
-  const source = getStagedPhotoLocation(`source-${fileName}`);
-  try {
-    await fileStorage.writeBase64(source, base64);
-    return await photoEncoder.encodePhoto(fileStorage.getUri(source), destination).then(
-      () => true,
-      () => false,
-    );
-  } finally {
-    await deleteUnusedFiles(store, [source]);
-  }
+  return encodeBase64Photo(store, base64, destination);
 }

@@ -6,9 +6,10 @@ import type { ContactSerializer } from '../../formats/contacts/contactSerializer
 import { createCsvSerializer } from '../../formats/csv/createCsvSerializer';
 import { createCalendarSerializer } from '../../formats/iCalendar/createCalendarSerializer';
 import { VCARD_SERIALIZER } from '../../formats/vCard/vCardSerializer';
-import type { FileLocation, FileWriter } from '../../services/fileStorage';
+import type { FileLocation } from '../../services/fileStorage';
 import { deleteUnusedFiles } from '../backup/deleteUnusedFiles';
 import { getTimestamp } from '../changes';
+import { type WriteText, writeTextFile } from '../files/writeTextFile';
 import { getPhotoLocation } from '../photos/savePhoto';
 import type { Store } from '../store';
 import {
@@ -45,11 +46,11 @@ export async function exportContacts(
   const { baseName, extension, mimeType } = EXPORT_FILE_TYPES[format];
   const file: FileLocation = { directory: 'cache', name: `keeper-${baseName}.${extension}` };
   const people = listExportedPeople(store.state.data, format);
+  let photoCounts: PhotoCounts = { photoCount: 0, missingPhotoCount: 0 };
   try {
-    const writer = await store.services.fileStorage.openWriter(file);
-    const photoCounts = await writePeople(store, format, people, writer, options).finally(() =>
-      writer.close(),
-    );
+    await writeTextFile(store.services.fileStorage, file, async (writeText) => {
+      photoCounts = await writePeople(store, format, people, writeText, options);
+    });
     return {
       format,
       file,
@@ -69,12 +70,11 @@ async function writePeople(
   store: Store,
   format: ExportFormat,
   people: readonly Person[],
-  writer: FileWriter,
+  writeText: WriteText,
   options: TaskOptions,
 ): Promise<PhotoCounts> {
   const { data, today } = store.state;
   const runner = createTaskRunner(options);
-  const encoder = new TextEncoder();
   const serializer = createSerializer(store, format, people);
   const counts: PhotoCounts = { photoCount: 0, missingPhotoCount: 0 };
   let text = serializer.header;
@@ -92,12 +92,12 @@ async function writePeople(
       lastContactDate: getLastContactDate(person, getMoments(data, person.id), today),
     });
     if (text.length >= CHUNK_LENGTH) {
-      await writer.write(encoder.encode(text));
+      await writeText(text);
       text = '';
     }
     if (runner.isYieldDue()) await runner.yieldNow((index + 1) / people.length);
   }
-  await writer.write(encoder.encode(text + serializer.footer));
+  await writeText(text + serializer.footer);
   await runner.yieldNow(1);
   return counts;
 }

@@ -8,8 +8,8 @@ import {
 import type { ImportBatch } from '../../domain/contactMatching/importBatch';
 import type { ImportEntry } from '../../domain/contactMatching/importEntry';
 import type { DataChange } from '../../domain/data/revertChange';
+import { createPhaseRunner } from '../../domain/tasks/taskPhases';
 import type { TaskOptions, TaskRunner } from '../../domain/tasks/taskRunner';
-import { createPhaseRunner } from '../backup/createPhaseRunner';
 import { deleteUnusedFiles } from '../backup/deleteUnusedFiles';
 import { applyChange, getTimestamp } from '../changes';
 import { flushWrites } from '../persistence/flushWrites';

@@ -1,6 +1,7 @@
 import type { ImportedContacts, ImportIssue } from '../../domain/contactImport/importedContact';
 import type { ImportEntry } from '../../domain/contactMatching/importEntry';
 import { matchContacts } from '../../domain/contactMatching/matchContacts';
+import { scaleProgress } from '../../domain/tasks/taskPhases';
 import type { TaskOptions } from '../../domain/tasks/taskRunner';
 import type { Store } from '../store';
 
@@ -32,12 +33,4 @@ export function listPreviewIssues(
   const allNames = new Set(entries.flatMap(listNames));
   const selectedNames = new Set(selectedEntries.flatMap(listNames));
   return issues.filter(({ subject }) => selectedNames.has(subject) || !allNames.has(subject));
-}
-
-/** Returns options that report progress from 0 to 1 as `start` to `end` of the whole task. */
-export function scaleProgress(options: TaskOptions, start: number, end: number): TaskOptions {
-  return {
-    signal: options.signal,
-    onProgress: (fraction) => options.onProgress?.(start + fraction * (end - start)),
-  };
 }

@@ -1,15 +1,11 @@
 import type { ContactFileResult, CsvChoices } from '../../domain/contactImport/contactFileResult';
 import type { CsvColumn } from '../../domain/contactImport/csvColumn';
+import { scaleProgress } from '../../domain/tasks/taskPhases';
 import type { TaskOptions } from '../../domain/tasks/taskRunner';
 import { readContactFile } from '../../formats/contacts/readContactFile';
 import type { PickedFile } from '../../services/filePicker';
 import type { Store } from '../store';
-import {
-  createImportPreview,
-  type ImportPreview,
-  READ_FRACTION,
-  scaleProgress,
-} from './importPreview';
+import { createImportPreview, type ImportPreview, READ_FRACTION } from './importPreview';
 
 export type ContactFilePreview =
   | { status: 'read'; preview: ImportPreview; columns: CsvColumn[] | null }

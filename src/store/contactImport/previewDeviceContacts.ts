@@ -1,15 +1,10 @@
 import type { ImportedContacts } from '../../domain/contactImport/importedContact';
 import { normalizeContact } from '../../domain/contactImport/normalizeContact';
 import { formatCount } from '../../domain/formatting/formatCount';
+import { createPhaseRunner, scaleProgress } from '../../domain/tasks/taskPhases';
 import type { TaskOptions } from '../../domain/tasks/taskRunner';
-import { createPhaseRunner } from '../backup/createPhaseRunner';
 import type { Store } from '../store';
-import {
-  createImportPreview,
-  type ImportPreview,
-  READ_FRACTION,
-  scaleProgress,
-} from './importPreview';
+import { createImportPreview, type ImportPreview, READ_FRACTION } from './importPreview';
 
 const LIST_FRACTION = 0.7;
 

@@ -1,5 +1,6 @@
 import { proxy } from 'valtio';
 
+import { memoizeByIdentity } from '../../domain/caching/memoizeByIdentity';
 import type { CalendarDate } from '../../domain/dates/calendarDate';
 import type { NotificationPermission } from '../../services/notificationScheduler';
 import { createSerialQueue, type SerialQueue } from '../persistence/serialQueue';
@@ -26,13 +27,7 @@ interface NotificationState {
   queue: SerialQueue;
 }
 
-const statesByStore = new WeakMap<Store, NotificationState>();
-
-export function getNotificationState(store: Store): NotificationState {
-  const state = statesByStore.get(store) ?? {
-    status: proxy<NotificationStatus>({ permission: null, schedule: null, hasFailed: false }),
-    queue: createSerialQueue(),
-  };
-  statesByStore.set(store, state);
-  return state;
-}
+export const getNotificationState = memoizeByIdentity((_store: Store): NotificationState => ({
+  status: proxy<NotificationStatus>({ permission: null, schedule: null, hasFailed: false }),
+  queue: createSerialQueue(),
+}));

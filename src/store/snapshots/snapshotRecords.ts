@@ -1,6 +1,7 @@
 import type { AppData } from '../../domain/data/appData';
 import { createTaskRunner } from '../../domain/tasks/taskRunner';
 import type { FileStorage } from '../../services/fileStorage';
+import { writeTextFile } from '../files/writeTextFile';
 import {
   COLLECTION_NAMES,
   type CollectionName,
@@ -18,29 +19,21 @@ interface RecordsLine {
 }
 
 /** Returns the size of the file in bytes. */
-export async function writeSnapshotRecords(
+export function writeSnapshotRecords(
   fileStorage: FileStorage,
   snapshotId: number,
   data: AppData,
 ): Promise<number> {
   const collections = toCollections(data);
-  const encoder = new TextEncoder();
   const runner = createTaskRunner();
-  let byteCount = 0;
-  const writer = await fileStorage.openWriter(getRecordsFile(snapshotId));
-  try {
+  return writeTextFile(fileStorage, getRecordsFile(snapshotId), async (writeText) => {
     for (const name of COLLECTION_NAMES) {
       for (const { text } of serializePages(collections[name])) {
-        const bytes = encoder.encode(`{"collection":"${name}","items":${text}}\n`);
-        await writer.write(bytes);
-        byteCount += bytes.length;
+        await writeText(`{"collection":"${name}","items":${text}}\n`);
         if (runner.isYieldDue()) await runner.yieldNow();
       }
     }
-  } finally {
-    await writer.close();
-  }
-  return byteCount;
+  });
 }
 
 export async function readSnapshotRecords(
