@@ -17,7 +17,7 @@ export interface Toast {
  * - `missing`: the storage is empty, but snapshots show that it once held data.
  * - `newerVersion`: a later release of the app wrote the stored data.
  */
-export type LoadStatus = 'loading' | 'ready' | 'failed' | 'missing' | 'newerVersion';
+type LoadStatus = 'loading' | 'ready' | 'failed' | 'missing' | 'newerVersion';
 
 /** Every object value is immutable and wrapped in valtio's `ref()`: replace it, never mutate it. */
 export interface StoreState {

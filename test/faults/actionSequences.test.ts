@@ -14,7 +14,7 @@ import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
 import { advanceTime, copyServices, startPersistentStore } from '../support/persistentStore';
 import { restoreNewestSnapshot } from './crashScenarios';
 import { createFaultInjector, type FaultInjector, FAULTS } from './faultInjector';
-import { describeData, expectConsistentStorage, runAction } from './storeChecks';
+import { expectConsistentStorage, resolvePhotoContents, runAction } from './storeChecks';
 
 /** The model of one person. `photoLabel` is part of the content of their photo file. */
 interface ModelPerson {
@@ -122,7 +122,7 @@ async function startProcess(previousServices: FakeServices): Promise<Process> {
 
 function readModel({ store, services }: Process): Model {
   const { data } = store.state;
-  return describeData(data, services)
+  return resolvePhotoContents(data, services)
     .people.map(({ id, name, photoUri }) => ({
       name,
       momentCount: getMoments(data, id).length,

@@ -15,11 +15,11 @@ import {
 import {
   CRASH_SCENARIOS,
   type CrashScenario,
-  createUsedDevice,
+  createPopulatedServices,
   restoreNewestSnapshot,
 } from './crashScenarios';
 import { createFaultInjector, type Fault, type FaultInjector, FAULTS } from './faultInjector';
-import { describeData, expectConsistentStorage, runAction } from './storeChecks';
+import { expectConsistentStorage, resolvePhotoContents, runAction } from './storeChecks';
 
 type Steps = Pick<CrashScenario, 'prepare' | 'run'>;
 
@@ -66,7 +66,7 @@ async function readDataAfterRestart(services: FakeServices): Promise<AppRecords>
   const restartedServices = copyServices(services);
   const store = await startPersistentStore(restartedServices);
   await expectConsistentStorage(store, restartedServices);
-  return describeData(store.state.data, restartedServices);
+  return resolvePhotoContents(store.state.data, restartedServices);
 }
 
 describe.each(CRASH_SCENARIOS)('$name', (scenario) => {
@@ -78,9 +78,9 @@ describe.each(CRASH_SCENARIOS)('$name', (scenario) => {
     jest.useFakeTimers();
     initialServices = await scenario.createServices();
     const run = await prepareRun(initialServices, scenario);
-    oldData = describeData(run.store.state.data, run.services);
+    oldData = resolvePhotoContents(run.store.state.data, run.services);
     await finishRun(run, scenario);
-    newData = describeData(run.store.state.data, run.services);
+    newData = resolvePhotoContents(run.store.state.data, run.services);
   });
 
   test('changes the data when no fault occurs', () => {
@@ -104,7 +104,7 @@ describe.each(CRASH_SCENARIOS)('$name', (scenario) => {
       for await (const run of runWithFaultAtEachOperation(initialServices, scenario, fault)) {
         run.injector.clearFault();
         await flushWrites(run.store);
-        const shownData = describeData(run.store.state.data, run.services);
+        const shownData = resolvePhotoContents(run.store.state.data, run.services);
         expect(await readDataAfterRestart(run.services)).toEqual(shownData);
       }
     },
@@ -114,7 +114,7 @@ describe.each(CRASH_SCENARIOS)('$name', (scenario) => {
 test.each(FAULTS)(
   'an erase with a $kind (effect: $effect) removes either every file or none',
   async (fault) => {
-    const initialServices = await createUsedDevice();
+    const initialServices = await createPopulatedServices();
     const initialPaths = [...initialServices.fileStorage.files.keys()].sort();
     const steps = { run: eraseAllData };
     expect.hasAssertions();
@@ -130,7 +130,7 @@ test.each(FAULTS)(
 test.each(FAULTS)(
   'a restore into emptied storage with a $kind (effect: $effect) can be repeated',
   async (fault) => {
-    const initialServices = await createUsedDevice();
+    const initialServices = await createPopulatedServices();
     initialServices.keyValueStorage.values.clear();
     const steps = { run: restoreNewestSnapshot };
     expect.hasAssertions();
@@ -147,7 +147,7 @@ test.each(FAULTS)(
 );
 
 test.each(FAULTS)('a start with a $kind (effect: $effect) loses nothing', async (fault) => {
-  const initialServices = await createUsedDevice();
+  const initialServices = await createPopulatedServices();
   await initialServices.keyValueStorage.setItems([['people:99', '[']]);
   await initialServices.fileStorage.writeText({ directory: 'photos', name: 'orphan.jpg' }, 'x');
   const expectedData = await readDataAfterRestart(initialServices);

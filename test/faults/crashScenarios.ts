@@ -51,7 +51,7 @@ const BACKUP_DATA = createAppData({
 });
 
 /** `LOCAL_DATA`, and a snapshot of `SNAPSHOT_DATA` that alone needs Cleo's photo. */
-export async function createUsedDevice(): Promise<FakeServices> {
+export async function createPopulatedServices(): Promise<FakeServices> {
   const services = await createSeededServices(SNAPSHOT_DATA);
   const store = await startPersistentStore(services);
   await createSnapshot(store, 'beforeImport');
@@ -74,7 +74,7 @@ function createImportScenario(mode: ImportMode): CrashScenario {
   return {
     name: `${mode} import`,
     async createServices() {
-      const services = await createUsedDevice();
+      const services = await createPopulatedServices();
       await services.fileStorage.writeBytes(BACKUP_FILE, await createBackupBytes(BACKUP_DATA));
       return services;
     },
@@ -101,7 +101,7 @@ export const CRASH_SCENARIOS: readonly CrashScenario[] = [
   },
   {
     name: 'save with a new photo',
-    createServices: createUsedDevice,
+    createServices: createPopulatedServices,
     async run(store) {
       const photoUri = await savePhoto(store, 'file:///gallery/ana.heic');
       updatePeople(store, ['ana'], () => ({ name: 'Ana Silva', photoUri }));
@@ -109,17 +109,17 @@ export const CRASH_SCENARIOS: readonly CrashScenario[] = [
   },
   {
     name: 'delete',
-    createServices: createUsedDevice,
+    createServices: createPopulatedServices,
     run: (store) => deletePeople(store, ['ana', 'ben']),
   },
   {
     name: 'undo',
-    createServices: createUsedDevice,
+    createServices: createPopulatedServices,
     prepare: (store) => deletePeople(store, ['ben']),
     run: (store) => store.state.toasts.forEach((toast) => undoToastChange(store, toast)),
   },
   createImportScenario('merge'),
   createImportScenario('replace'),
-  { name: 'erase', createServices: createUsedDevice, run: eraseAllData },
-  { name: 'snapshot restore', createServices: createUsedDevice, run: restoreNewestSnapshot },
+  { name: 'erase', createServices: createPopulatedServices, run: eraseAllData },
+  { name: 'snapshot restore', createServices: createPopulatedServices, run: restoreNewestSnapshot },
 ];

@@ -20,7 +20,7 @@ export async function runAction(injector: FaultInjector, action: () => unknown):
  * Returns the records with each `photoUri` replaced by the file's content, because photo names are
  * generated. Throws when a referenced photo is missing.
  */
-export function describeData(data: AppData, { fileStorage }: FakeServices): AppRecords {
+export function resolvePhotoContents(data: AppData, { fileStorage }: FakeServices): AppRecords {
   const records = toAppRecords(data);
   const people = records.people.map((person) => {
     if (!person.photoUri) return person;
@@ -31,7 +31,7 @@ export function describeData(data: AppData, { fileStorage }: FakeServices): AppR
   return {
     ...records,
     people,
-    moments: [...records.moments].sort((a, b) => (a.id < b.id ? -1 : 1)),
+    moments: [...records.moments].sort((first, second) => (first.id < second.id ? -1 : 1)),
   };
 }
 

@@ -29,7 +29,7 @@ test.each([
   expect(people.map(({ name }) => name)).toEqual([expectedName]);
 });
 
-test('local settings stay', () => {
+test('the local settings are kept when those of the backup differ', () => {
   const { settings } = mergeSides({}, { settings: { ...DEFAULT_SETTINGS, upcomingWindowDays: 7 } });
   expect(settings.upcomingWindowDays).toBe(30);
 });

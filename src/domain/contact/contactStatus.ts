@@ -4,7 +4,7 @@ import { isContactKind, type Moment } from '../moments/moment';
 import type { Person } from '../people/person';
 import { type ContactInterval, getContactInterval } from './contactInterval';
 
-export interface ContactStatus {
+interface ContactStatus {
   lastContactDate: CalendarDate | null;
   interval: ContactInterval;
   /** Negative when overdue. `null` when the person gets no contact reminders. */

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { createContactUrl } from './createContactUrl';
 
-const hostileTextArbitrary = fc.oneof(
+const malformedTextArbitrary = fc.oneof(
   fc.string({ unit: 'binary' }),
   fc.string({ unit: fc.constantFrom(...'0123456789+#*,;?&=%/ xA\n', 'ext', 'a@b.c', '\ud800') }),
 );
@@ -41,7 +41,7 @@ describe('createContactUrl for a call', () => {
 
   test('returns only a number and dial keys for any text', () => {
     fc.assert(
-      fc.property(hostileTextArbitrary, (value) => {
+      fc.property(malformedTextArbitrary, (value) => {
         expect(createContactUrl('call', value) ?? 'tel:000').toMatch(
           /^tel:\+?\d+(,([\d,*]|%23)+)?$/,
         );
@@ -71,7 +71,7 @@ describe('createContactUrl for a message', () => {
 
   test('returns one number for any text', () => {
     fc.assert(
-      fc.property(hostileTextArbitrary, (value) => {
+      fc.property(malformedTextArbitrary, (value) => {
         expect(createContactUrl('message', value) ?? 'sms:000').toMatch(/^sms:\+?\d+$/);
       }),
       { numRuns: 1000 },
@@ -102,7 +102,7 @@ describe('createContactUrl for an email', () => {
 
   test('returns one recipient and no header for any text, even once decoded', () => {
     fc.assert(
-      fc.property(hostileTextArbitrary, hostileTextArbitrary, (localPart, suffix) => {
+      fc.property(malformedTextArbitrary, malformedTextArbitrary, (localPart, suffix) => {
         const url = createContactUrl('email', `${localPart}@example.com${suffix}`) ?? 'mailto:a@b';
         expect(decodeURIComponent(url)).toMatch(/^mailto:[^\s@,;?]+@[^\s@,;?&]+$/);
       }),

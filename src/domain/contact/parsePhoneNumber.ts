@@ -1,6 +1,6 @@
 import { countDigits } from '../text/countDigits';
 
-export interface DialableNumber {
+interface DialableNumber {
   /** ASCII digits, with an optional leading `+`. */
   number: string;
   /** The keys to press once connected, such as an extension. Each comma is a pause. */

@@ -2,7 +2,7 @@ import type { MomentFields } from '../moments/moment';
 import type { FollowUp, LabeledValue, Size } from '../people/person';
 import type { ImportedPhoto } from './importedContact';
 
-/** Not validated. `year` is `null`, 0 or 1604 when unknown. */
+/** Not validated. An unknown `year` is `null`, or a placeholder such as 0 or 1604. */
 export interface DraftDate {
   year: number | null;
   month: number;

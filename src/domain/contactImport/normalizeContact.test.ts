@@ -7,7 +7,7 @@ import { createPerson, personSchema } from '../people/person';
 import type { ContactDraft } from './contactDraft';
 import { normalizeContact } from './normalizeContact';
 
-function normalize(fields: ContactDraft) {
+function normalizeDraft(fields: ContactDraft) {
   const { contact, issues } = normalizeContact({ name: 'Mara', ...fields }, 'Row 2', TODAY);
   return { contact, issues, reasons: issues.map(({ reason }) => reason) };
 }
@@ -19,18 +19,18 @@ describe('normalizeContact', () => {
     ['email address', { emails: [{ label: '', value: 'a@example.com' }] }, 'a@example.com'],
     ['phone number', { phones: [{ label: '', value: '555 0100' }] }, '555 0100'],
   ])('uses the %s when the name is blank', (_, fields, expectedName) => {
-    expect(normalize({ name: ' ', ...fields }).contact?.name).toBe(expectedName);
+    expect(normalizeDraft({ name: ' ', ...fields }).contact?.name).toBe(expectedName);
   });
 
   test('reports a record without any name by its position', () => {
-    expect(normalize({ name: null })).toMatchObject({
+    expect(normalizeDraft({ name: null })).toMatchObject({
       contact: null,
       issues: [{ subject: 'Row 2', reason: 'Skipped: there is no name' }],
     });
   });
 
   test('shortens a long name at a code point boundary and reports it', () => {
-    expect(normalize({ name: '🌻'.repeat(81) })).toMatchObject({
+    expect(normalizeDraft({ name: '🌻'.repeat(81) })).toMatchObject({
       contact: { name: '🌻'.repeat(80) },
       reasons: ['The name was shortened to 80 characters'],
     });
@@ -41,31 +41,31 @@ describe('normalizeContact', () => {
       { label: 'Home', value: '(202) 555-0100' },
       { label: 'Work', value: '2025550100' },
     ];
-    expect(normalize({ phones }).contact?.phones).toEqual([
+    expect(normalizeDraft({ phones }).contact?.phones).toEqual([
       { label: 'Home', value: '(202) 555-0100' },
     ]);
   });
 
   test('reports phone numbers over the limit', () => {
     const phones = Array.from({ length: 31 }, (_, index) => ({ label: '', value: `555${index}` }));
-    expect(normalize({ phones }).reasons).toEqual([
+    expect(normalizeDraft({ phones }).reasons).toEqual([
       'Only the first 30 of 31 phone numbers were kept',
     ]);
   });
 
   test.each([0, 1604])('reads the birth year %i as unknown without an issue', (year) => {
-    expect(normalize({ birthday: { year, month: 2, day: 29 } })).toMatchObject({
+    expect(normalizeDraft({ birthday: { year, month: 2, day: 29 } })).toMatchObject({
       contact: { birthDay: 29, birthMonth: 2, birthYear: null },
       reasons: [],
     });
   });
 
   test.each([1, 4501])('reads 1 January %i as no birthday', (year) => {
-    expect(normalize({ birthday: { year, month: 1, day: 1 } }).contact?.birthDay).toBeNull();
+    expect(normalizeDraft({ birthday: { year, month: 1, day: 1 } }).contact?.birthDay).toBeNull();
   });
 
   test('keeps the day and month of a birthday whose year is impossible', () => {
-    expect(normalize({ birthday: { year: 1991, month: 2, day: 29 } })).toMatchObject({
+    expect(normalizeDraft({ birthday: { year: 1991, month: 2, day: 29 } })).toMatchObject({
       contact: { birthDay: 29, birthMonth: 2, birthYear: null },
       reasons: ['The birth year 1991 was left out. 1991 had no 29 February'],
     });
@@ -73,7 +73,7 @@ describe('normalizeContact', () => {
 
   test('gives an important date without a year its latest occurrence and reports it', () => {
     const dates = [{ label: 'Wedding', date: { year: null, month: 2, day: 29 } }];
-    expect(normalize({ dates })).toMatchObject({
+    expect(normalizeDraft({ dates })).toMatchObject({
       contact: { importantDates: [{ label: 'Wedding', date: '2024-02-29', yearly: true }] },
       reasons: ['“Wedding” has no year, so it was saved with 2024'],
     });
@@ -84,7 +84,7 @@ describe('normalizeContact', () => {
       { label: 'Work', city: 'Paris', country: 'France' },
       { label: 'Home', city: 'Lyon', country: null },
     ];
-    expect(normalize({ addresses }).contact).toMatchObject({ city: 'Lyon', country: null });
+    expect(normalizeDraft({ addresses }).contact).toMatchObject({ city: 'Lyon', country: null });
   });
 
   test.each([
@@ -95,7 +95,7 @@ describe('normalizeContact', () => {
     ['ZZ', 'ZZ'],
   ])('reads the country %s as %s', (country, expectedCountry) => {
     const addresses = [{ label: '', city: null, country }];
-    expect(normalize({ addresses }).contact?.country).toBe(expectedCountry);
+    expect(normalizeDraft({ addresses }).contact?.country).toBe(expectedCountry);
   });
 
   test('returns values that the person schema accepts for any draft', () => {
@@ -114,7 +114,7 @@ describe('normalizeContact', () => {
     });
     fc.assert(
       fc.property(draft, (fields) => {
-        const { contact } = normalize(fields);
+        const { contact } = normalizeDraft(fields);
         const importantDates = contact.importantDates.map((item) => ({ ...item, id: 'date' }));
         const person = createPerson('person', { ...contact, importantDates }, NOW);
         expect(v.safeParse(personSchema, person).issues).toBeUndefined();

@@ -10,20 +10,20 @@ import type { ContactDraft, DraftAddress } from './contactDraft';
 import type { ImportedContact, ImportIssue } from './importedContact';
 import { normalizeBirthday, normalizeDate, normalizeImportantDates } from './normalizeDates';
 import {
-  CIRCLE_RULE,
-  EMAIL_RULE,
-  GIFT_IDEA_RULE,
-  INTEREST_RULE,
+  CIRCLE_LIMITS,
+  EMAIL_LIMITS,
+  GIFT_IDEA_LIMITS,
+  INTEREST_LIMITS,
   normalizeFollowUps,
   normalizeLabeledList,
   normalizeMoment,
   normalizeTextList,
-  PHONE_RULE,
-  SIZE_RULE,
+  PHONE_LIMITS,
+  SIZE_LIMITS,
 } from './normalizeLists';
 import { ValueLimiter } from './valueLimiter';
 
-export interface NormalizedContact {
+interface NormalizedContact {
   /** `null` when the record has nothing that can serve as a name. */
   contact: ImportedContact | null;
   issues: ImportIssue[];
@@ -42,8 +42,8 @@ export function normalizeContact(
   today: CalendarDate,
 ): NormalizedContact {
   const limiter = new ValueLimiter();
-  const phones = normalizeLabeledList(draft.phones, PHONE_RULE, limiter);
-  const emails = normalizeLabeledList(draft.emails, EMAIL_RULE, limiter);
+  const phones = normalizeLabeledList(draft.phones, PHONE_LIMITS, limiter);
+  const emails = normalizeLabeledList(draft.emails, EMAIL_LIMITS, limiter);
   const limitName = (text: string | null | undefined): string =>
     limiter.limitLine(text, LIMITS.nameLength, 'The name');
   const name =
@@ -73,13 +73,13 @@ export function normalizeContact(
     notes: limiter.limitText(draft.notes, LIMITS.notesLength, 'The text of the notes') || null,
     howMet: limiter.limitText(draft.howMet, LIMITS.howMetLength, '“How we met”') || null,
     photo: draft.photo ?? null,
-    circleNames: normalizeTextList(draft.circleNames, CIRCLE_RULE, limiter),
-    interests: normalizeTextList(draft.interests, INTEREST_RULE, limiter),
-    sizes: normalizeLabeledList(draft.sizes, SIZE_RULE, limiter).map(({ label, value }) => ({
+    circleNames: normalizeTextList(draft.circleNames, CIRCLE_LIMITS, limiter),
+    interests: normalizeTextList(draft.interests, INTEREST_LIMITS, limiter),
+    sizes: normalizeLabeledList(draft.sizes, SIZE_LIMITS, limiter).map(({ label, value }) => ({
       label: label || 'Size',
       value,
     })),
-    giftIdeas: normalizeTextList(draft.giftIdeas, GIFT_IDEA_RULE, limiter).map((title) => ({
+    giftIdeas: normalizeTextList(draft.giftIdeas, GIFT_IDEA_LIMITS, limiter).map((title) => ({
       title,
     })),
     importantDates: draft.dates?.length ? normalizeImportantDates(draft.dates, today, limiter) : [],

@@ -9,21 +9,21 @@ import { PERSON_LIMITS as LIMITS } from '../people/personLimits';
 import type { ImportedContact } from './importedContact';
 import type { ValueLimiter } from './valueLimiter';
 
-interface ListRule {
+interface ListLimits {
   itemLabel: string;
   pluralLabel: string;
   maxLength: number;
   maxCount: number;
 }
 
-interface LabeledListRule extends ListRule {
+interface LabeledListLimits extends ListLimits {
   /** Items with equal keys are duplicates. */
   getKey(item: LabeledValue): string;
 }
 
 const PHONE_PUNCTUATION_PATTERN = /[\s().\-/]/g;
 
-export const PHONE_RULE: LabeledListRule = {
+export const PHONE_LIMITS: LabeledListLimits = {
   itemLabel: 'A phone number',
   pluralLabel: 'phone numbers',
   maxLength: LIMITS.phoneLength,
@@ -32,7 +32,7 @@ export const PHONE_RULE: LabeledListRule = {
   getKey: ({ value }) => value.replace(PHONE_PUNCTUATION_PATTERN, '') || value,
 };
 
-export const EMAIL_RULE: LabeledListRule = {
+export const EMAIL_LIMITS: LabeledListLimits = {
   itemLabel: 'An email address',
   pluralLabel: 'email addresses',
   maxLength: LIMITS.emailLength,
@@ -40,7 +40,7 @@ export const EMAIL_RULE: LabeledListRule = {
   getKey: ({ value }) => value.toLowerCase(),
 };
 
-export const SIZE_RULE: LabeledListRule = {
+export const SIZE_LIMITS: LabeledListLimits = {
   itemLabel: 'A size',
   pluralLabel: 'sizes',
   maxLength: LIMITS.sizeValueLength,
@@ -48,21 +48,21 @@ export const SIZE_RULE: LabeledListRule = {
   getKey: ({ label, value }) => value && `${label}\n${value}`,
 };
 
-export const CIRCLE_RULE: ListRule = {
+export const CIRCLE_LIMITS: ListLimits = {
   itemLabel: 'A circle’s name',
   pluralLabel: 'circles',
   maxLength: MAX_CIRCLE_NAME_LENGTH,
   maxCount: LIMITS.circleCount,
 };
 
-export const INTEREST_RULE: ListRule = {
+export const INTEREST_LIMITS: ListLimits = {
   itemLabel: 'An interest',
   pluralLabel: 'interests',
   maxLength: LIMITS.interestLength,
   maxCount: LIMITS.interestCount,
 };
 
-export const GIFT_IDEA_RULE: ListRule = {
+export const GIFT_IDEA_LIMITS: ListLimits = {
   itemLabel: 'A gift idea',
   pluralLabel: 'gift ideas',
   maxLength: LIMITS.giftIdeaLength,
@@ -71,7 +71,7 @@ export const GIFT_IDEA_RULE: ListRule = {
 
 export function normalizeTextList(
   texts: readonly string[] | undefined,
-  { itemLabel, pluralLabel, maxLength, maxCount }: ListRule,
+  { itemLabel, pluralLabel, maxLength, maxCount }: ListLimits,
   limiter: ValueLimiter,
 ): string[] {
   if (!texts?.length) return [];
@@ -81,7 +81,7 @@ export function normalizeTextList(
 
 export function normalizeLabeledList(
   items: readonly LabeledValue[] | undefined,
-  { itemLabel, pluralLabel, maxLength, maxCount, getKey }: LabeledListRule,
+  { itemLabel, pluralLabel, maxLength, maxCount, getKey }: LabeledListLimits,
   limiter: ValueLimiter,
 ): LabeledValue[] {
   if (!items?.length) return [];

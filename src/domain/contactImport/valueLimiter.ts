@@ -13,7 +13,7 @@ export function quoteValue(text: string): string {
   return `“${characters.slice(0, MAX_QUOTED_LENGTH).join('')}${ellipsis}”`;
 }
 
-export function toSingleLine(text: string): string {
+function toSingleLine(text: string): string {
   if (!ANY_CONTROL_CHARACTER_PATTERN.test(text)) return text.trim();
   return text.replace(CONTROL_CHARACTER_PATTERN, '').replace(WHITESPACE_PATTERN, ' ').trim();
 }

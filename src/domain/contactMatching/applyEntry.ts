@@ -8,11 +8,11 @@ import { getFingerprint } from './fingerprint';
 import { createCircleListRule, uniteSourceIds } from './personLists';
 import { selectNewMoments } from './selectNewMoments';
 
-export interface EntryContext extends FillContext {
+interface EntryContext extends FillContext {
   circles: CircleRegistry;
 }
 
-export interface AppliedEntry {
+interface AppliedEntry {
   person: Person;
   newMoments: MomentFields[];
 }

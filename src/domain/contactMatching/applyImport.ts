@@ -78,8 +78,9 @@ export async function applyImport(
     }
     counts.repeatedCardCount += cards.length - 1;
     const recordFields = { personId: person.id, createdAt: now, updatedAt: now };
-    for (const moment of newMoments)
+    for (const moment of newMoments) {
       addedMoments.push({ id: createId(), ...moment, ...recordFields });
+    }
     momentsByPersonId.set(person.id, addedMoments);
     if (runner.isYieldDue()) await runner.yieldNow(index / entries.length);
   }

@@ -5,8 +5,8 @@ const FINGERPRINT_PREFIX = 'fingerprint:';
 const MAX_HASHED_TEXT_LENGTH = 64;
 
 /**
- * Returns a hash of everything in `card` but its photo. Stored among a person's `sourceIds`, it
- * recognises a card that was imported before, whatever the user has edited since.
+ * Returns a hash of the main values of `card`, without its photo. Stored among a person's
+ * `sourceIds`, it recognises a card that was imported before, whatever the user has edited since.
  */
 export function getFingerprint(card: ImportedContact): string {
   const values = [

@@ -1,7 +1,7 @@
 import { SCHEMA_VERSION } from '../settings/settings';
 
 /** Records as some release wrote them. Their fields depend on that release's `schemaVersion`. */
-export interface VersionedRecords {
+interface VersionedRecords {
   people: readonly unknown[];
   moments: readonly unknown[];
   circles: readonly unknown[];

@@ -4,7 +4,7 @@ export type CalendarDate = string;
 /** An instant, as `Date.prototype.toISOString` writes it. String order is chronological order. */
 export type Timestamp = string;
 
-export interface DateParts {
+interface DateParts {
   year: number;
   /** 1 to 12. */
   month: number;
@@ -32,7 +32,7 @@ export function toCalendarDate(instant: Date): CalendarDate {
   return createCalendarDate(instant.getFullYear(), instant.getMonth() + 1, instant.getDate());
 }
 
-export function isLeapYear(year: number): boolean {
+function isLeapYear(year: number): boolean {
   return year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
 }
 

@@ -12,7 +12,7 @@ import { planMerge } from './planMerge';
 
 let idCount = 0;
 
-function mergeFields(
+function mergeTwoPeople(
   firstFields: Partial<Person>,
   secondFields: Partial<Person>,
   { choices = {}, moments = [] }: { choices?: MergeChoices; moments?: Moment[] } = {},
@@ -26,11 +26,11 @@ function mergeFields(
 }
 
 test('only the first person remains', () => {
-  expect(mergeFields({}, {}).people.map(({ id }) => id)).toEqual(['first']);
+  expect(mergeTwoPeople({}, {}).people.map(({ id }) => id)).toEqual(['first']);
 });
 
 test('a detail that only the second person has is kept', () => {
-  const { person } = mergeFields(
+  const { person } = mergeTwoPeople(
     { birthDay: 1, birthMonth: 2 },
     { birthDay: 1, birthMonth: 2, birthYear: 1990 },
   );
@@ -39,7 +39,7 @@ test('a detail that only the second person has is kept', () => {
 
 test('the chosen location is taken whole', () => {
   const choices = { location: 'second' } as const;
-  const { person } = mergeFields(
+  const { person } = mergeTwoPeople(
     { city: 'Lyon', country: 'France' },
     { city: 'Oslo' },
     { choices },
@@ -48,16 +48,16 @@ test('the chosen location is taken whole', () => {
 });
 
 test('different notes are both kept by default', () => {
-  expect(mergeFields({ notes: 'One' }, { notes: 'Two' }).person.notes).toBe('One\n\nTwo');
+  expect(mergeTwoPeople({ notes: 'One' }, { notes: 'Two' }).person.notes).toBe('One\n\nTwo');
 });
 
 test('notes that do not fit together continue on the timeline', () => {
-  const { moments } = mergeFields({ notes: 'a'.repeat(5000) }, { notes: 'Two' });
+  const { moments } = mergeTwoPeople({ notes: 'a'.repeat(5000) }, { notes: 'Two' });
   expect(moments).toMatchObject([{ title: 'More notes, from a merged profile', note: 'Two' }]);
 });
 
 test('a phone number that both have is kept once', () => {
-  const { person } = mergeFields(
+  const { person } = mergeTwoPeople(
     { phones: buildValues('+44 20 7946 0001') },
     { phones: buildValues('020 7946 0001', '555 0100') },
   );
@@ -65,7 +65,7 @@ test('a phone number that both have is kept once', () => {
 });
 
 test('two different list items with one id get different ids', () => {
-  const { person } = mergeFields(
+  const { person } = mergeTwoPeople(
     { giftIdeas: [{ id: 'gift', title: 'Red kite' }] },
     { giftIdeas: [{ id: 'gift', title: 'Kite' }] },
   );
@@ -80,7 +80,7 @@ test.each([
   ['first', null],
   ['second', 'America/Chicago'],
 ] as const)('choosing the %s of two locations gives the time zone %s', (location, timeZone) => {
-  const { person } = mergeFields(
+  const { person } = mergeTwoPeople(
     { city: 'Lyon' },
     { city: 'Smallville', timeZone: 'America/Chicago' },
     { choices: { location } },
@@ -95,28 +95,34 @@ test('both timelines are kept, with a shared moment once', () => {
     buildMoment({ personId: 'second', title: 'Dinner' }),
     buildMoment({ personId: 'second', title: 'Hike', date: '2026-12-24' }),
   ];
-  expect(mergeFields({}, {}, { moments }).moments).toMatchObject([
+  expect(mergeTwoPeople({}, {}, { moments }).moments).toMatchObject([
     { personId: 'first', title: 'Hike' },
     { personId: 'first', title: 'Dinner' },
   ]);
 });
 
 test('the later last contact is kept', () => {
-  const { person } = mergeFields({ lastContactAt: '2026-01-01' }, { lastContactAt: '2026-02-01' });
+  const { person } = mergeTwoPeople(
+    { lastContactAt: '2026-01-01' },
+    { lastContactAt: '2026-02-01' },
+  );
   expect(person.lastContactAt).toBe('2026-02-01');
 });
 
 test('an interval wins over No reminders by default', () => {
-  const { person } = mergeFields({ isContactReminderDisabled: true }, { contactIntervalDays: 7 });
+  const { person } = mergeTwoPeople(
+    { isContactReminderDisabled: true },
+    { contactIntervalDays: 7 },
+  );
   expect(person).toMatchObject({ contactIntervalDays: 7, isContactReminderDisabled: false });
 });
 
 test('a death is kept by default', () => {
-  expect(mergeFields({}, { isDeceased: true }).person.isDeceased).toBe(true);
+  expect(mergeTwoPeople({}, { isDeceased: true }).person.isDeceased).toBe(true);
 });
 
 test('the ids of the second person become source ids, for later imports', () => {
-  expect(mergeFields({}, { sourceIds: ['uid'] }).person.sourceIds).toEqual(['uid', 'second']);
+  expect(mergeTwoPeople({}, { sourceIds: ['uid'] }).person.sourceIds).toEqual(['uid', 'second']);
 });
 
 test('listMergeConflicts lists only the fields that both people filled differently', () => {
@@ -141,7 +147,7 @@ describe('for people at any distance from the limits', () => {
   test('the merged records are valid', () => {
     fc.assert(
       fc.property(...arbitraries, (first, second) => {
-        const { person, moments } = mergeFields(first, second);
+        const { person, moments } = mergeTwoPeople(first, second);
         expect(v.is(personSchema, person) && v.is(v.array(momentSchema), moments)).toBe(true);
       }),
     );
@@ -150,7 +156,7 @@ describe('for people at any distance from the limits', () => {
   test('no note or gift idea is lost', () => {
     fc.assert(
       fc.property(...arbitraries, (first, second) => {
-        const { person, moments } = mergeFields(first, second);
+        const { person, moments } = mergeTwoPeople(first, second);
         const mergedText = JSON.stringify([person, moments]);
         const texts = [first, second].flatMap(({ notes, giftIdeas }) => [
           notes,

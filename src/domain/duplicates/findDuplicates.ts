@@ -26,7 +26,7 @@ const REASONS = [
   'Similar name',
 ] as const;
 
-export type DuplicateReason = (typeof REASONS)[number];
+type DuplicateReason = (typeof REASONS)[number];
 
 export interface DuplicatePair {
   first: Person;
@@ -63,8 +63,9 @@ function listIndexKeys({ fields, nameKey, emailKeys, phoneKeys }: PersonIdentity
   // Equal across middle names and word order.
   const outerWords = [words[0], words.at(-1)].sort().join(' ');
   const keys = [`name ${outerWords}`, ...emailKeys, ...phoneKeys.map(getPhoneSuffix)];
-  if (fields.birthDay !== null)
+  if (fields.birthDay !== null) {
     keys.push(`birthday ${fields.birthMonth} ${fields.birthDay} ${words[0]}`);
+  }
   return keys;
 }
 

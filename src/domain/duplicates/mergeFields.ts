@@ -49,8 +49,9 @@ function isPreferred(person: Person, other: Person, field: MergeField): boolean 
   if (field === 'name') return person.name.length > other.name.length;
   // An import sets "No reminders", so the other setting is more likely the user's own.
   if (field === 'interval') return other.isContactReminderDisabled;
-  if (field === 'status')
+  if (field === 'status') {
     return person.isDeceased === other.isDeceased ? other.isArchived : person.isDeceased;
+  }
   return false;
 }
 

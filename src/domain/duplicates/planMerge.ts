@@ -35,7 +35,7 @@ const TEXT_FIELDS = {
 };
 
 /** Values that exceed a limit of the merged person. */
-export interface MergeOverflow {
+interface MergeOverflow {
   /** The field's name in a sentence, such as "gift ideas". */
   label: string;
   /** Each is within `MAX_MOMENT_NOTE_LENGTH`. */

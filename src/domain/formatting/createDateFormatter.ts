@@ -22,7 +22,7 @@ const DATE_STYLES = {
   narrowWeekday: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 
 export interface DateFormatter {
   formatDate(date: CalendarDate, style: DateStyle): string;

@@ -6,7 +6,7 @@ import { type ResolvedLocation, resolveLocation } from './resolveLocation';
 import { toLocationKey } from './toLocationKey';
 
 // `toLocationKey` removes the parentheses around a word, so no name has one of these keys.
-export const UNKNOWN_COUNTRY_KEY = '(unknown)';
+const UNKNOWN_COUNTRY_KEY = '(unknown)';
 export const NO_LOCATION_KEY = '(none)';
 export const NO_CITY_KEY = '(none)';
 

@@ -12,7 +12,7 @@ import {
 } from './searchDataset';
 import { toLocationKey } from './toLocationKey';
 
-export interface CountrySuggestion {
+interface CountrySuggestion {
   key: string;
   name: string;
   country: Country | null;

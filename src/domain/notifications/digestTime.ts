@@ -4,12 +4,12 @@ const HOUR_MS = 3_600_000;
 /** The scheduler rejects a time that passes while the schedule is being written. */
 const MIN_LEAD_TIME_MS = 10_000;
 
-export interface TimeOfDay {
+interface TimeOfDay {
   hour: number;
   minute: number;
 }
 
-/** When the digest for `date` is, or was, handed to the user. */
+/** The scheduled delivery time of the digest for `date`. */
 export interface DigestTrigger {
   date: CalendarDate;
   /** Milliseconds since the Unix epoch. */

@@ -7,12 +7,12 @@ import { type Digest, writeDigest } from './writeDigest';
 const MAX_DIGEST_COUNT = 60;
 const PLANNED_DAY_COUNT = 365;
 /** These first days keep every digest, so that distant birthdays never displace this month's. */
-const UNABRIDGED_DAY_COUNT = 31;
-/** With many people these days exceed the limit, and the rest of the year needs no work. */
+const PRIORITY_DAY_COUNT = 31;
+/** When this many days already exceed `MAX_DIGEST_COUNT`, the rest of the year is not computed. */
 const FIRST_PASS_DAY_COUNT = 90;
 const REOPEN_REQUEST = 'Open Keeper to keep your reminders coming.';
 
-export interface NotificationPlan {
+interface NotificationPlan {
   /** At most one per day, in date order. */
   digests: Digest[];
   /** Every birthday through this date has a digest. */
@@ -31,9 +31,9 @@ export function planNotifications(
   startDate: CalendarDate = today,
 ): NotificationPlan {
   const endDate = addDays(today, PLANNED_DAY_COUNT);
-  const unabridgedEndDate = addDays(today, UNABRIDGED_DAY_COUNT);
+  const priorityEndDate = addDays(today, PRIORITY_DAY_COUNT);
   const hasPriority = (day: DailyReminders): boolean =>
-    day.date <= unabridgedEndDate || day.birthdays.length > 0;
+    day.date <= priorityEndDate || day.birthdays.length > 0;
 
   let days = groupRemindersByDate(data, today, startDate, addDays(today, FIRST_PASS_DAY_COUNT));
   if (days.filter(hasPriority).length <= MAX_DIGEST_COUNT) {

@@ -11,7 +11,7 @@ import { PERSON_LIMITS } from './personLimits';
 
 export type BirthdayFields = Pick<Person, 'birthDay' | 'birthMonth' | 'birthYear'>;
 
-export interface BirthdayError {
+interface BirthdayError {
   field: keyof BirthdayFields;
   message: string;
 }

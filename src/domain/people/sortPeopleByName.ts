@@ -2,7 +2,7 @@ import { memoizeByIdentity } from '../caching/memoizeByIdentity';
 import { foldText } from '../text/foldText';
 import type { Person } from './person';
 
-export const OTHER_SECTION_LETTER = '#';
+const OTHER_SECTION_LETTER = '#';
 
 const LEADING_SYMBOLS_PATTERN = /^[^\p{L}\p{N}]+/u;
 /** Sorts after every letter that has an upper case. */
@@ -10,7 +10,7 @@ const OTHER_SECTION_PREFIX = '\uffff';
 
 type People = ReadonlyMap<string, Person>;
 
-export interface NameEntry {
+interface NameEntry {
   person: Person;
   foldedName: string;
   /** The heading of the person's section in an alphabetical list. */

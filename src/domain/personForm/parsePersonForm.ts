@@ -60,7 +60,7 @@ export function parsePersonForm(form: PersonForm, today: CalendarDate): PersonFo
     : { isValid: false, errors };
 }
 
-/** Numbers a faulty row by its index in `form`, which still contains the blank rows. */
+/** Numbers an invalid row by its index in `form`, which still contains the blank rows. */
 function getErrorPath(form: PersonForm, { path }: v.BaseIssue<unknown>): string {
   const [field, row, rowField] = path ?? [];
   const fieldName = field?.key as keyof PersonForm;

@@ -19,7 +19,9 @@ test.each([
   ['howMet', { howMet: 'Through Zoë' }],
   ['emails', { emails: [{ label: '', value: 'zoe@example.com' }] }],
 ])('searchPeople matches %s, ignoring case and accents', (_, fields) => {
-  expect(searchNames([fields, { name: 'Other' }], 'ZOE')).toHaveLength(1);
+  const expectedName = fields.name ?? 'Mara Test';
+
+  expect(searchNames([fields, { name: 'Other' }], 'ZOE')).toEqual([expectedName]);
 });
 
 test('searchPeople matches a phone number typed without its spaces', () => {

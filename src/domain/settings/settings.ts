@@ -7,6 +7,7 @@ import {
   optionalFlagSchema,
 } from '../validation/fieldSchemas';
 
+/** The version of every stored record and of the backup format. See `MIGRATIONS`. */
 export const SCHEMA_VERSION = 1;
 export const UPCOMING_WINDOW_OPTIONS = [7, 14, 30, 60] as const;
 /** 0 means no advance notice. */

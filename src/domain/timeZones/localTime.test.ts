@@ -1,4 +1,3 @@
-import { formatTimeDifference } from './formatTimeDifference';
 import { getLocalTime, hasBirthdayBegunEarly } from './localTime';
 
 const JANUARY_NOON_UTC = new Date('2027-01-11T12:00:30Z');
@@ -82,15 +81,4 @@ describe('hasBirthdayBegunEarly', () => {
     const leapDayBirthday = { birthDay: 29, birthMonth: 2, birthYear: null };
     expect(hasBirthdayBegunEarly(leapDayBirthday, '2027-02-28', '2027-02-27')).toBe(true);
   });
-});
-
-test.each([
-  [0, 'same time as you'],
-  [60, '1 hour ahead of you'],
-  [-480, '8 hours behind you'],
-  [330, '5½ hours ahead of you'],
-  [345, '5 hours 45 minutes ahead of you'],
-  [-30, '30 minutes behind you'],
-])('formatTimeDifference writes %d minutes as "%s"', (minutes, expected) => {
-  expect(formatTimeDifference(minutes)).toBe(expected);
 });

@@ -11,7 +11,7 @@ interface EntryLayout {
   isLastInGroup: boolean;
 }
 
-export type TimelineEntry = EntryLayout &
+type TimelineEntry = EntryLayout &
   ({ type: 'moment'; moment: Moment } | { type: 'importantDate'; importantDate: ImportantDate });
 
 export type TimelineItem = TimelineEntry | { type: 'heading'; key: string; title: string };

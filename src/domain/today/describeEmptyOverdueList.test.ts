@@ -29,6 +29,6 @@ test('the person who is due soonest is named', () => {
   expect(message).toBe('Next up is Ben, due in 9 days.');
 });
 
-test('without any reminders the title does not claim progress', () => {
+test('without any reminders the title is "Nobody to catch up with"', () => {
   expect(describeList({ isContactReminderDisabled: true }).title).toBe('Nobody to catch up with');
 });

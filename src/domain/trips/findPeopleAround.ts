@@ -11,7 +11,7 @@ import type { Person } from '../people/person';
 
 const NEARBY_RADIUS_KM = 150;
 
-export interface PeopleAround {
+interface PeopleAround {
   residents: Person[];
   /** People whose city, or the destination, has an ambiguous name that may mean the same city. */
   possibleResidents: Person[];

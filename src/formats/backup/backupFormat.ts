@@ -1,16 +1,16 @@
 export const BACKUP_FORMAT = 'relationship-keeper-backup';
 export const BACKUP_MIME_TYPE = 'application/json';
-export const COLLECTION_NAMES = ['people', 'circles', 'moments', 'trips'] as const;
+export const RECORD_LIST_NAMES = ['people', 'circles', 'moments', 'trips'] as const;
 
-export type CollectionName = (typeof COLLECTION_NAMES)[number];
+export type RecordListName = (typeof RECORD_LIST_NAMES)[number];
 
 /** A backup whose header is valid and whose records are not yet migrated or validated. */
-export interface RawBackup extends Record<CollectionName, unknown[]> {
+export interface RawBackup extends Record<RecordListName, unknown[]> {
   schemaVersion: number;
   exportedAt: string;
   settings: unknown;
 }
 
-export function isCollectionName(key: unknown): key is CollectionName {
-  return COLLECTION_NAMES.some((name) => name === key);
+export function isRecordListName(key: unknown): key is RecordListName {
+  return RECORD_LIST_NAMES.some((name) => name === key);
 }

@@ -4,17 +4,17 @@ import { formatByteCount } from '../../domain/backup/formatByteCount';
 import { formatCount } from '../../domain/formatting/formatCount';
 import { isJsonObject } from '../isJsonObject';
 import {
-  COLLECTION_NAMES,
-  type CollectionName,
-  isCollectionName,
+  isRecordListName,
   type RawBackup,
+  RECORD_LIST_NAMES,
+  type RecordListName,
 } from './backupFormat';
 import { checkPartialHeader, HEADER_KEYS, type HeaderFields, parseHeader } from './backupHeader';
 import { createJsonStream } from './createJsonStream';
 
 const PATHS = [
   ...HEADER_KEYS.map((key) => `$.${key}`),
-  ...COLLECTION_NAMES.map((name) => `$.${name}.*`),
+  ...RECORD_LIST_NAMES.map((name) => `$.${name}.*`),
 ];
 
 export interface EmbeddedPhoto {
@@ -24,7 +24,7 @@ export interface EmbeddedPhoto {
   base64: string;
 }
 
-export interface BackupParser {
+interface BackupParser {
   /** Returns the photos that `bytes` completes. The parser keeps no reference to them. */
   write(bytes: Uint8Array): EmbeddedPhoto[];
   end(): RawBackup;
@@ -33,20 +33,20 @@ export interface BackupParser {
 /** Both methods throw `InvalidBackupError` or `NewerBackupError`. Keys may come in any order. */
 export function createBackupParser(): BackupParser {
   const header: HeaderFields = {};
-  const collections: Partial<Record<CollectionName, unknown[]>> = {};
+  const lists: Partial<Record<RecordListName, unknown[]>> = {};
   const photos: EmbeddedPhoto[] = [];
   let recordByteCount = 0;
   let textByteCount = 0;
 
   const stream = createJsonStream(PATHS, {
     onArrayStart(key) {
-      if (!isCollectionName(key)) return;
-      if (collections[key]) throw new InvalidBackupError(`It has two lists of “${key}”.`);
-      collections[key] = [];
+      if (!isRecordListName(key)) return;
+      if (lists[key]) throw new InvalidBackupError(`It has two lists of “${key}”.`);
+      lists[key] = [];
     },
     onValue(key, value) {
       recordByteCount = 0;
-      if (isCollectionName(key)) {
+      if (isRecordListName(key)) {
         addRecord(key, value);
       } else {
         header[key] = value;
@@ -55,14 +55,14 @@ export function createBackupParser(): BackupParser {
     },
   });
 
-  function getCollection(name: CollectionName): unknown[] {
-    const records = collections[name];
+  function getList(name: RecordListName): unknown[] {
+    const records = lists[name];
     if (!records) throw new InvalidBackupError(`It has no list of “${name}”.`);
     return records;
   }
 
-  function addRecord(name: CollectionName, record: unknown): void {
-    const records = getCollection(name);
+  function addRecord(name: RecordListName, record: unknown): void {
+    const records = getList(name);
     const maxCount = BACKUP_LIMITS.recordCounts[name];
     if (records.length === maxCount) {
       throw new InvalidBackupError(`It has more than ${formatCount(maxCount, name, name)}.`);
@@ -89,10 +89,10 @@ export function createBackupParser(): BackupParser {
       stream.end();
       return {
         ...parseHeader(header),
-        people: getCollection('people'),
-        circles: getCollection('circles'),
-        moments: getCollection('moments'),
-        trips: collections.trips ?? [],
+        people: getList('people'),
+        circles: getList('circles'),
+        moments: getList('moments'),
+        trips: lists.trips ?? [],
       };
     },
   };

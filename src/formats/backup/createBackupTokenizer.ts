@@ -7,7 +7,7 @@ const PHOTO_KEY = '"photoData":';
 
 export type JsonToken = Omit<ParsedTokenInfo, 'offset'>;
 
-export interface BackupTokenizer {
+interface BackupTokenizer {
   write(bytes: Uint8Array): void;
   /** Throws when the input ends inside a token. */
   end(): void;

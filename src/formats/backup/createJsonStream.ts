@@ -5,14 +5,14 @@ import { BACKUP_LIMITS } from '../../domain/backup/backupLimits';
 import { TRUNCATED_FILE_REASON } from './checkFileEnds';
 import { createBackupTokenizer, type JsonToken } from './createBackupTokenizer';
 
-export interface JsonStreamListener {
+interface JsonStreamListener {
   /** Called when the top-level property `key` turns out to be an array. */
   onArrayStart(key: string): void;
   /** Called for each value at one of the `paths`, with the top-level property that contains it. */
   onValue(key: string, value: unknown): void;
 }
 
-export interface JsonStream {
+interface JsonStream {
   write(bytes: Uint8Array): void;
   end(): void;
 }

@@ -3,14 +3,14 @@ import type { Timestamp } from '../../domain/dates/calendarDate';
 import type { Person } from '../../domain/people/person';
 import { SCHEMA_VERSION } from '../../domain/settings/settings';
 import type { TaskRunner } from '../../domain/tasks/taskRunner';
-import { BACKUP_FORMAT, COLLECTION_NAMES } from './backupFormat';
+import { BACKUP_FORMAT, RECORD_LIST_NAMES } from './backupFormat';
 
 /** Text is buffered up to this length, because each write is a native call. */
 const CHUNK_LENGTH = 64 * 1024;
 /** For progress, one photo takes about as long as this many records. */
 const PHOTO_WEIGHT = 100;
 
-export interface BackupWriterIo {
+interface BackupWriterIo {
   readPhotoBase64(fileName: string): Promise<string>;
   writeText(text: string): Promise<void>;
 }
@@ -31,10 +31,10 @@ export async function writeBackup(
     settings: records.settings,
   });
 
-  for (const collectionName of COLLECTION_NAMES) {
-    text += `,\n"${collectionName}":[`;
+  for (const listName of RECORD_LIST_NAMES) {
+    text += `,\n"${listName}":[`;
     let separator = '\n';
-    for (const record of records[collectionName]) {
+    for (const record of records[listName]) {
       const isPerson = 'photoUri' in record;
       text += separator + (isPerson ? await serializePerson(record, io) : JSON.stringify(record));
       separator = ',\n';
@@ -52,7 +52,7 @@ export async function writeBackup(
 
 function getTotalWeight(records: AppRecords): number {
   const photoCount = records.people.filter(({ photoUri }) => photoUri !== null).length;
-  const recordCount = COLLECTION_NAMES.reduce((count, name) => count + records[name].length, 0);
+  const recordCount = RECORD_LIST_NAMES.reduce((count, name) => count + records[name].length, 0);
   return recordCount + photoCount * PHOTO_WEIGHT;
 }
 

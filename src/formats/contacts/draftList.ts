@@ -9,8 +9,8 @@ import type { CalendarDate } from '../../domain/dates/calendarDate';
 import type { TaskRunner } from '../../domain/tasks/taskRunner';
 import { ContactFileError } from './contactFileError';
 
-/** The share of the progress bar for reading. Normalising takes the rest. */
-export const READ_PROGRESS_SHARE = 0.8;
+/** The fraction of the progress that reading the records takes. Normalising takes the rest. */
+export const FILE_READ_FRACTION = 0.8;
 
 export interface ReadContext {
   today: CalendarDate;
@@ -30,7 +30,7 @@ export interface DraftList {
   issues: ImportIssue[];
 }
 
-export function assertContactCount(count: number): void {
+export function checkContactCount(count: number): void {
   if (count > MAX_CONTACTS_PER_FILE) throw new ContactFileError(TOO_MANY_CONTACTS_MESSAGE);
 }
 
@@ -54,7 +54,7 @@ export async function normalizeDraftList(
     completedCount += 1;
     if (runner.isYieldDue()) {
       const fraction = completedCount / drafts.length;
-      await runner.yieldNow(READ_PROGRESS_SHARE + (1 - READ_PROGRESS_SHARE) * fraction);
+      await runner.yieldNow(FILE_READ_FRACTION + (1 - FILE_READ_FRACTION) * fraction);
     }
   }
   return { contacts: result.contacts, issues: result.issues.concat(fileIssues) };

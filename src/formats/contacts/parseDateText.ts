@@ -10,7 +10,7 @@ import {
 import { findMonthByName } from './findMonthByName';
 
 /** What a text means in each order. `null` marks an order in which it is not a date. */
-export type DateReadings = Record<DateOrder, DraftDate | null>;
+type DateReadings = Record<DateOrder, DraftDate | null>;
 
 const MAX_DATE_TEXT_LENGTH = 80;
 const SPREADSHEET_EPOCH = '1899-12-30';

@@ -15,7 +15,7 @@ import { normalizeDraftList } from './draftList';
 import { identifyFormat } from './identifyFormat';
 import { TextSource } from './textSource';
 
-export interface ReadContactFileOptions extends TaskOptions, CsvChoices {
+interface ReadContactFileOptions extends TaskOptions, CsvChoices {
   today: CalendarDate;
 }
 
@@ -41,12 +41,12 @@ async function readByFormat(
   source: ByteSource,
   options: ReadContactFileOptions,
 ): Promise<ContactFileResult> {
-  assertByteCount(source, MAX_CONTACT_FILE_BYTE_COUNT);
+  checkByteCount(source, MAX_CONTACT_FILE_BYTE_COUNT);
   const context = { today: options.today, runner: createTaskRunner(options) };
   const textSource = new TextSource(source);
   const format = identifyFormat(await textSource.peek(IDENTIFICATION_LENGTH));
   if (format === 'csv') {
-    assertByteCount(source, MAX_CSV_FILE_BYTE_COUNT);
+    checkByteCount(source, MAX_CSV_FILE_BYTE_COUNT);
     return readCsv(textSource, options, context);
   }
 
@@ -61,6 +61,6 @@ async function readByFormat(
   };
 }
 
-function assertByteCount({ byteCount }: ByteSource, maxByteCount: number): void {
+function checkByteCount({ byteCount }: ByteSource, maxByteCount: number): void {
   if (byteCount > maxByteCount) throw new ContactFileError(formatFileTooLargeMessage(maxByteCount));
 }

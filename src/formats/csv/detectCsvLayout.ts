@@ -5,7 +5,7 @@ import { type CsvRow, parseCsvRows } from './parseCsvRows';
 import { hasNameField, isFallbackNameHeader } from './recognizeColumns';
 import { recognizeHeader } from './recognizeHeader';
 
-export interface CsvLayout {
+interface CsvLayout {
   delimiter: string;
   headers: string[];
   /** 0 in a file without a header. */
@@ -110,8 +110,9 @@ function findConsistentTable(samples: Sample[]): CsvLayout | null {
   if (!table) return null;
   const { delimiter, rows } = table;
   const [firstRow, ...otherRows] = rows.filter((row) => listFilledCells(row).length > 1);
-  if (firstRow && isUnrecognizedHeader(firstRow, otherRows))
+  if (firstRow && isUnrecognizedHeader(firstRow, otherRows)) {
     return createLayout(delimiter, firstRow);
+  }
   return createHeaderlessLayout(table);
 }
 
@@ -131,16 +132,16 @@ function findNameList([sample]: Sample[]): CsvLayout | null {
 }
 
 function createLayout(delimiter: string, { cells, number }: CsvRow): CsvLayout {
-  const headers = cells.map((cell, index) => cell.trim() || nameColumn(index));
+  const headers = cells.map((cell, index) => cell.trim() || getDefaultHeader(index));
   return { delimiter, headers, headerRowNumber: number };
 }
 
 function createHeaderlessLayout({ delimiter, rows }: Sample): CsvLayout {
   const width = Math.max(...rows.map(({ cells }) => cells.length));
-  const headers = Array.from({ length: width }, (_, index) => nameColumn(index));
+  const headers = Array.from({ length: width }, (_, index) => getDefaultHeader(index));
   return { delimiter, headers, headerRowNumber: 0 };
 }
 
-function nameColumn(index: number): string {
+function getDefaultHeader(index: number): string {
   return `Column ${index + 1}`;
 }

@@ -13,7 +13,7 @@ import { decideDateOrder, isDateColumn } from './decideDateOrder';
 import { listMappedColumns, type MappedColumn } from './mappedColumn';
 import { mergeEventRows, type PositionedRow } from './mergeEventRows';
 import { readCsvRow } from './readCsvRow';
-import { type CsvTable, PARSE_PROGRESS_SHARE, readCsvTable } from './readCsvTable';
+import { CSV_PARSE_FRACTION, type CsvTable, readCsvTable } from './readCsvTable';
 import { hasNameField, recognizeColumns } from './recognizeColumns';
 
 const SAMPLE_VALUE_COUNT = 3;
@@ -24,8 +24,9 @@ export async function readCsv(
   context: ReadContext,
 ): Promise<ContactFileResult> {
   const table = await readCsvTable(source, context);
-  if (table.rows.length === 0)
+  if (table.rows.length === 0) {
     throw new ContactFileError('This file has headings but no contacts.');
+  }
   const mapping = choices.mapping ?? recognizeColumns(table.headers, table.rows);
   const columns = await describeColumns(table, mapping, context);
   if (!hasNameField(mapping)) {
@@ -92,10 +93,12 @@ async function readRows(
     const extraText = cells.slice(headers.length).filter(Boolean).join(`${delimiter} `);
     // Birday, among others, does not quote a note that contains the delimiter.
     if (extraText && hasTrailingNotes && draft.notes) draft.notes += `${delimiter} ${extraText}`;
-    else if (extraText)
+    else if (extraText) {
       draft.warnings.push(`${quoteValue(extraText)} was left out: its column has no heading`);
-    if (isMalformed)
+    }
+    if (isMalformed) {
       draft.warnings.push(`Row ${number} has a stray quotation mark, so check its details`);
+    }
     if (cells.some((cell) => containsRows(cell, delimiter, headers.length))) {
       draft.warnings.push(
         `Row ${number} seems to contain the rows after it, so check it for a stray quotation mark`,
@@ -104,7 +107,7 @@ async function readRows(
 
     positionedRows.push({ ...row, position: `Row ${number}` });
     if (runner.isYieldDue()) {
-      await runner.yieldNow(PARSE_PROGRESS_SHARE * (1 + positionedRows.length / rows.length));
+      await runner.yieldNow(CSV_PARSE_FRACTION * (1 + positionedRows.length / rows.length));
     }
   }
   return positionedRows;

@@ -10,7 +10,7 @@ import type { MappedColumn } from './mappedColumn';
 import { readBirthdayParts } from './readBirthdayParts';
 import { splitCell } from './splitCell';
 
-export interface RowContext {
+interface RowContext {
   columns: readonly MappedColumn[];
   isKeeperExport: boolean;
   today: CalendarDate;

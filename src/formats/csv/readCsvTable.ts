@@ -1,5 +1,5 @@
 import type { ImportIssue } from '../../domain/contactImport/importedContact';
-import { assertContactCount, READ_PROGRESS_SHARE, type ReadContext } from '../contacts/draftList';
+import { checkContactCount, FILE_READ_FRACTION, type ReadContext } from '../contacts/draftList';
 import type { TextSource } from '../contacts/textSource';
 import { detectCsvLayout } from './detectCsvLayout';
 import { unescapeFormula } from './formulaEscaping';
@@ -14,8 +14,8 @@ export interface CsvTable {
   issues: ImportIssue[];
 }
 
-/** The share of the progress bar for parsing. Reading the rows takes the rest of the read share. */
-export const PARSE_PROGRESS_SHARE = READ_PROGRESS_SHARE / 2;
+/** The fraction of the progress that parsing takes. Reading the rows takes as much again. */
+export const CSV_PARSE_FRACTION = FILE_READ_FRACTION / 2;
 
 /** Excel's `sep=;` line. Its line break stays, so that rows keep their numbers. */
 const DELIMITER_HINT_PATTERN = /^"?sep=."?(?=\n)/;
@@ -45,8 +45,8 @@ export async function readCsvTable(source: TextSource, { runner }: ReadContext):
         rows.push({ ...row, cells });
       }
     }
-    assertContactCount(rows.length + issues.length);
-    if (runner.isYieldDue()) await runner.yieldNow(batch.progress * PARSE_PROGRESS_SHARE);
+    checkContactCount(rows.length + issues.length);
+    if (runner.isYieldDue()) await runner.yieldNow(batch.progress * CSV_PARSE_FRACTION);
   }
   return { delimiter, headers, rows, issues };
 }

@@ -107,8 +107,9 @@ export function recognizeHeader(header: string): CsvField | null {
 
   const words = toWords(header);
   const [, kind, part] = NUMBERED_HEADER_PATTERN.exec(words) ?? [];
-  if (kind === undefined)
+  if (kind === undefined) {
     return FIELDS_BY_WORD.find(([pattern]) => pattern.test(words))?.[1] ?? null;
+  }
   if (part === 'label' || part === 'type') return LABELED_KINDS.includes(kind) ? 'label' : null;
   return NUMBERED_FIELDS.get(`${kind} ${part}`) ?? null;
 }

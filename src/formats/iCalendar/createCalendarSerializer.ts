@@ -34,14 +34,14 @@ export function createCalendarSerializer(today: CalendarDate, now: Timestamp): C
   return {
     header: `BEGIN:VCALENDAR${LINE_BREAK}${calendarProperties}`,
     serializeContact: ({ person }) =>
-      listEvents(person, today)
+      listCalendarEvents(person, today)
         .map((event) => serializeEvent(event, now))
         .join(''),
     footer: `END:VCALENDAR${LINE_BREAK}`,
   };
 }
 
-function listEvents(person: Person, today: CalendarDate): CalendarEvent[] {
+function listCalendarEvents(person: Person, today: CalendarDate): CalendarEvent[] {
   const { id, name, birthDay, birthMonth, birthYear } = person;
   const events = person.importantDates.map(({ id: dateId, label, date, yearly }): CalendarEvent => {
     const { month, day } = getDateParts(date);

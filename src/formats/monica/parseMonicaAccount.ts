@@ -2,7 +2,7 @@ import { JSONParser, TokenType } from '@streamparser/json';
 
 import { BACKUP_FORMAT } from '../backup/backupFormat';
 import { ContactFileError, UNSUPPORTED_FILE_MESSAGE } from '../contacts/contactFileError';
-import { READ_PROGRESS_SHARE, type ReadContext } from '../contacts/draftList';
+import { FILE_READ_FRACTION, type ReadContext } from '../contacts/draftList';
 import type { TextSource } from '../contacts/textSource';
 import {
   getProperties,
@@ -56,14 +56,15 @@ export async function parseMonicaAccount(
     const collectionIndex = stack[3]?.key;
     if (collectionIndex === undefined) {
       header[String(key)] = value;
-      assertSupportedHeader(header);
+      checkPartialHeader(header);
       return;
     }
     const collection = collectionsByIndex.get(collectionIndex) ?? { records: [] };
     collectionsByIndex.set(collectionIndex, collection);
     if (key === 'type') collection.type = toText(value);
-    else if (!collection.type || USED_COLLECTION_TYPES.includes(collection.type))
+    else if (!collection.type || USED_COLLECTION_TYPES.includes(collection.type)) {
       collection.records.push(value);
+    }
   };
 
   for (let text = await source.read(); text !== null; text = await source.read()) {
@@ -75,7 +76,7 @@ export async function parseMonicaAccount(
         // The parser's own message can quote the file, which may hold a two-factor key.
         throw error instanceof ContactFileError ? error : createDamagedFileError(header);
       }
-      if (runner.isYieldDue()) await runner.yieldNow(source.getProgress() * READ_PROGRESS_SHARE);
+      if (runner.isYieldDue()) await runner.yieldNow(source.getProgress() * FILE_READ_FRACTION);
     }
   }
   if (!parser.isEnded) throw createDamagedFileError(header);
@@ -100,7 +101,7 @@ function isMonicaHeader({ version, uuid }: JsonObject): boolean {
   return typeof version === 'string' && (version.includes('-preview') || uuid !== undefined);
 }
 
-function assertSupportedHeader(header: JsonObject): void {
+function checkPartialHeader(header: JsonObject): void {
   if (header.format === BACKUP_FORMAT) {
     throw new ContactFileError(
       'This is a Keeper backup. To restore it, use “Import backup” in Settings.',

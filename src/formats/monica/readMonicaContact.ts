@@ -16,7 +16,7 @@ import {
 import type { MonicaAccount } from './parseMonicaAccount';
 import { readMonicaHistory } from './readMonicaHistory';
 
-export interface MonicaContext {
+interface MonicaContext {
   account: MonicaAccount;
   namesByUuid: ReadonlyMap<unknown, string>;
   /** Lines such as "Parent: Otto Vantressel". */

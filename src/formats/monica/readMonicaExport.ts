@@ -2,7 +2,7 @@ import type { ImportIssue } from '../../domain/contactImport/importedContact';
 import { addToGroup } from '../../domain/data/addToGroup';
 import { capitalize } from '../contacts/capitalize';
 import {
-  assertContactCount,
+  checkContactCount,
   type DraftList,
   listUnsupportedDetailIssues,
   type PositionedDraft,
@@ -26,7 +26,7 @@ export async function readMonicaExport(
   context: ReadContext,
 ): Promise<DraftList> {
   const account = await parseMonicaAccount(source, context);
-  assertContactCount(account.contacts.length);
+  checkContactCount(account.contacts.length);
   const namesByUuid = new Map(
     account.contacts.map((contact) => {
       const { uuid, properties } = toObject(contact);

@@ -33,18 +33,24 @@ export function readMonicaHistory(
   account: MonicaAccount,
   draft: CollectedDraft,
 ): void {
-  const add = (entry: HistoryEntry): void => addMoment(entry, draft);
+  const addEntry = (entry: HistoryEntry): void => addMoment(entry, draft);
 
   for (const record of listCollection(contact, 'note')) {
-    add({ record, kind: 'Other', title: 'Note', noteParts: [record.body] });
+    addEntry({ record, kind: 'Other', title: 'Note', noteParts: [record.body] });
   }
   for (const record of listCollection(contact, 'call')) {
     const title = record.contact_called ? 'They called' : 'Call';
-    add({ record, date: record.called_at, kind: 'Call', title, noteParts: [record.content] });
+    addEntry({ record, date: record.called_at, kind: 'Call', title, noteParts: [record.content] });
   }
   for (const record of listCollection(contact, 'conversation')) {
     const noteParts = toArray(record.messages).map(getProperties).map(formatMessage);
-    add({ record, date: record.happened_at, kind: 'Message', title: 'Conversation', noteParts });
+    addEntry({
+      record,
+      date: record.happened_at,
+      kind: 'Message',
+      title: 'Conversation',
+      noteParts,
+    });
   }
   for (const uuid of listCollectionValues(contact, 'activity')) {
     const record = account.activities.get(uuid);
@@ -53,7 +59,7 @@ export function readMonicaHistory(
       continue;
     }
     const title = toText(record.summary) || 'Activity';
-    add({
+    addEntry({
       record,
       date: record.happened_at,
       kind: 'Meeting',
@@ -66,11 +72,17 @@ export function readMonicaHistory(
     const typeName =
       toText(type?.name) || capitalize(toText(type?.translation_key).replaceAll('_', ' '));
     const title = toText(record.name) || typeName || 'Life event';
-    add({ record, date: record.happened_at, kind: 'Milestone', title, noteParts: [record.note] });
+    addEntry({
+      record,
+      date: record.happened_at,
+      kind: 'Milestone',
+      title,
+      noteParts: [record.note],
+    });
   }
   for (const record of listCollection(contact, 'task').filter(({ completed }) => completed)) {
     const title = `Done: ${toText(record.title)}`;
-    add({
+    addEntry({
       record,
       date: record.completed_at,
       kind: 'Other',
@@ -86,9 +98,15 @@ export function readMonicaHistory(
       record.url,
       record.amount && `Value: ${toText(record.amount)}`,
     ];
-    if (prefix)
-      add({ record, date: record.date, kind: 'Other', title: `${prefix}: ${name}`, noteParts });
-    else draft.giftIdeas.push(name);
+    if (prefix) {
+      addEntry({
+        record,
+        date: record.date,
+        kind: 'Other',
+        title: `${prefix}: ${name}`,
+        noteParts,
+      });
+    } else draft.giftIdeas.push(name);
   }
 }
 

@@ -1,10 +1,10 @@
 import type { ImportIssue } from '../../domain/contactImport/importedContact';
 import {
-  assertContactCount,
+  checkContactCount,
   type DraftList,
+  FILE_READ_FRACTION,
   listUnsupportedDetailIssues,
   type PositionedDraft,
-  READ_PROGRESS_SHARE,
   type ReadContext,
 } from '../contacts/draftList';
 import type { TextSource } from '../contacts/textSource';
@@ -30,11 +30,11 @@ export async function readVCards(
       const card = readCard(rawCard, today, unsupportedDetailNames);
       (card.isGroup ? groupCards : personCards).push(card);
       const cardCount = personCards.length + groupCards.length;
-      assertContactCount(cardCount);
+      checkContactCount(cardCount);
       if (!card.isGroup) drafts.push({ position: `Card ${cardCount}`, draft: card.draft });
-      if (runner.isYieldDue()) await runner.yieldNow(source.getProgress() * READ_PROGRESS_SHARE);
+      if (runner.isYieldDue()) await runner.yieldNow(source.getProgress() * FILE_READ_FRACTION);
     }
-    if (runner.isYieldDue()) await runner.yieldNow(source.getProgress() * READ_PROGRESS_SHARE);
+    if (runner.isYieldDue()) await runner.yieldNow(source.getProgress() * FILE_READ_FRACTION);
   } while (text !== null);
 
   const groupIssues = addGroupsAsCircles(groupCards, personCards);

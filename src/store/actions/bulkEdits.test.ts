@@ -1,12 +1,12 @@
 import { buildCircle, buildPerson } from '../../../test/fixtures/records';
-import { createBackupStore } from '../../../test/support/backupStore';
+import { createTestStore } from '../../../test/support/testStore';
 import { setCircleMembership } from './bulkEdits';
 
 jest.useFakeTimers();
 
 test('setCircleMembership skips a person who is in 200 circles', async () => {
   const circleIds = Array.from({ length: 200 }, (_, index) => `circle-${index}`);
-  const store = await createBackupStore({ people: [buildPerson({ id: 'mara', circleIds })] });
+  const store = await createTestStore({ people: [buildPerson({ id: 'mara', circleIds })] });
 
   setCircleMembership(store, ['mara'], buildCircle({ id: 'choir' }), true);
 

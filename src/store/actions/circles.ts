@@ -4,7 +4,7 @@ import { putCircles, removeCircle } from '../../domain/data/mutations';
 import { applyChange, applyUndoableChange, getTimestamp } from '../changes';
 import type { Store } from '../store';
 
-export type CircleFields = Pick<
+type CircleFields = Pick<
   Circle,
   'name' | 'color' | 'contactIntervalDays' | 'isContactReminderDisabled'
 >;

@@ -14,7 +14,7 @@ import { listSnapshots } from '../snapshots/listSnapshots';
 import { eraseAllData } from './eraseAllData';
 import { addPerson, deletePeople } from './people';
 
-async function startUsedStore() {
+async function startPopulatedStore() {
   const people = [buildPerson({ id: 'ana', photoUri: 'ana.jpg' }), buildPerson({ id: 'ben' })];
   const circles = [...BUILT_IN_CIRCLES, buildCircle()];
   const services = await createSeededServices(createAppData({ people, circles }));
@@ -29,7 +29,7 @@ async function startUsedStore() {
 beforeEach(() => jest.useFakeTimers());
 
 test('eraseAllData leaves only the built-in circles after a restart', async () => {
-  const { services, store } = await startUsedStore();
+  const { services, store } = await startPopulatedStore();
 
   await eraseAllData(store);
 
@@ -37,7 +37,7 @@ test('eraseAllData leaves only the built-in circles after a restart', async () =
 });
 
 test('eraseAllData deletes every photo, snapshot, draft and cached file', async () => {
-  const { services, store } = await startUsedStore();
+  const { services, store } = await startPopulatedStore();
 
   await eraseAllData(store);
 
@@ -45,7 +45,7 @@ test('eraseAllData deletes every photo, snapshot, draft and cached file', async 
 });
 
 test('eraseAllData leaves no erased name in the storage', async () => {
-  const { services, store } = await startUsedStore();
+  const { services, store } = await startPopulatedStore();
 
   await eraseAllData(store);
 
@@ -53,7 +53,7 @@ test('eraseAllData leaves no erased name in the storage', async () => {
 });
 
 test('eraseAllData ends a pending Undo', async () => {
-  const { store } = await startUsedStore();
+  const { store } = await startPopulatedStore();
   deletePeople(store, ['ana']);
 
   await eraseAllData(store);
@@ -62,7 +62,7 @@ test('eraseAllData ends a pending Undo', async () => {
 });
 
 test('eraseAllData clears delivered notifications', async () => {
-  const { services, store } = await startUsedStore();
+  const { services, store } = await startPopulatedStore();
   const clearDelivered = jest.spyOn(services.notificationScheduler, 'clearDelivered');
 
   await eraseAllData(store);
@@ -71,7 +71,7 @@ test('eraseAllData clears delivered notifications', async () => {
 });
 
 test('eraseAllData deletes a snapshot that was being written when it started', async () => {
-  const { services, store } = await startUsedStore();
+  const { services, store } = await startPopulatedStore();
 
   await Promise.all([
     createSnapshot(store, 'beforeImport'),
@@ -82,7 +82,7 @@ test('eraseAllData deletes a snapshot that was being written when it started', a
 });
 
 test('an erase whose write failed finishes after Retry', async () => {
-  const { services, store } = await startUsedStore();
+  const { services, store } = await startPopulatedStore();
   services.keyValueStorage.maxTotalByteCount = 0;
   expect(await eraseAllData(store)).toBe(false);
 
@@ -94,7 +94,7 @@ test('an erase whose write failed finishes after Retry', async () => {
 });
 
 test('an erase whose file deletion failed offers no snapshot', async () => {
-  const { services, store } = await startUsedStore();
+  const { services, store } = await startPopulatedStore();
   jest.spyOn(services.fileStorage, 'clearDirectory').mockRejectedValue(new Error('Busy'));
 
   await eraseAllData(store);
@@ -103,7 +103,7 @@ test('an erase whose file deletion failed offers no snapshot', async () => {
 });
 
 test('a snapshot made after an erase survives a restart', async () => {
-  const { services, store } = await startUsedStore();
+  const { services, store } = await startPopulatedStore();
   await eraseAllData(store);
 
   addPerson(store, { name: 'Cleo' });

@@ -1,5 +1,5 @@
 import { buildPerson } from '../../../test/fixtures/records';
-import { createBackupStore } from '../../../test/support/backupStore';
+import { createTestStore } from '../../../test/support/testStore';
 import { addFollowUp, updateFollowUp } from './followUps';
 
 function buildFollowUps(count: number) {
@@ -11,7 +11,7 @@ function buildFollowUps(count: number) {
 }
 
 test('addFollowUp throws when the person has 50 follow-ups', async () => {
-  const store = await createBackupStore({
+  const store = await createTestStore({
     people: [buildPerson({ id: 'mara', followUps: buildFollowUps(50) })],
   });
   expect(() => addFollowUp(store, 'mara', { text: 'Ask', dueDate: null })).toThrow(
@@ -20,7 +20,7 @@ test('addFollowUp throws when the person has 50 follow-ups', async () => {
 });
 
 test('updateFollowUp keeps the index of the follow-up', async () => {
-  const store = await createBackupStore({
+  const store = await createTestStore({
     people: [buildPerson({ id: 'mara', followUps: buildFollowUps(2) })],
   });
   updateFollowUp(store, 'mara', { id: '0', text: 'Edited', dueDate: null });

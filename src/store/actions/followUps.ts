@@ -4,7 +4,7 @@ import { PERSON_LIMITS } from '../../domain/people/personLimits';
 import type { Store } from '../store';
 import { updatePeople } from './people';
 
-export type FollowUpFields = Omit<FollowUp, 'id'>;
+type FollowUpFields = Omit<FollowUp, 'id'>;
 
 export function addFollowUp(store: Store, personId: string, fields: FollowUpFields): void {
   const followUp = { id: store.services.idGenerator.createId(), ...fields };

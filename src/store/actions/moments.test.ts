@@ -1,19 +1,19 @@
 import { buildMoment, buildPerson, TODAY } from '../../../test/fixtures/records';
-import { createBackupStore } from '../../../test/support/backupStore';
+import { createTestStore } from '../../../test/support/testStore';
 import { getMoments, toAppRecords } from '../../domain/data/appData';
 import { addMoments, recordContact, updateMoment } from './moments';
 
 jest.useFakeTimers();
 
 test('recordContact adds one Contact moment when called twice on a day', async () => {
-  const store = await createBackupStore({ people: [buildPerson({ id: 'mara' })] });
+  const store = await createTestStore({ people: [buildPerson({ id: 'mara' })] });
   recordContact(store, 'mara');
   recordContact(store, 'mara');
   expect(getMoments(store.state.data, 'mara')).toMatchObject([{ kind: 'Contact', date: TODAY }]);
 });
 
 test('addMoments skips a person who no longer exists', async () => {
-  const store = await createBackupStore({ people: [buildPerson({ id: 'mara' })] });
+  const store = await createTestStore({ people: [buildPerson({ id: 'mara' })] });
   addMoments(
     store,
     ['mara', 'deleted'],
@@ -28,7 +28,7 @@ describe('updateMoment after an Undo during the edit', () => {
   const editedMoment = buildMoment({ personId: 'mara' });
 
   test('updates the moment on the timeline that now holds it', async () => {
-    const store = await createBackupStore({
+    const store = await createTestStore({
       people: [buildPerson({ id: 'mara' }), buildPerson({ id: 'noe' })],
       moments: [{ ...editedMoment, personId: 'noe' }],
     });
@@ -41,7 +41,7 @@ describe('updateMoment after an Undo during the edit', () => {
   });
 
   test('adds no moment when its person no longer exists', async () => {
-    const store = await createBackupStore();
+    const store = await createTestStore();
 
     updateMoment(store, editedMoment, fields);
 

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { createBackupStore, stageContent } from '../../../test/support/backupStore';
+import { stageContent } from '../../../test/support/stageContent';
+import { createTestStore } from '../../../test/support/testStore';
 import { circleSchema } from '../../domain/circles/circle';
 import { momentSchema } from '../../domain/moments/moment';
 import * as personSchemas from '../../domain/people/person';
@@ -16,7 +17,7 @@ const [person] = fixture.people;
 
 /** Returns the imported records in the file's shape, with `photoData` instead of `photoUri`. */
 async function readRecords(text: string) {
-  const store = await createBackupStore();
+  const store = await createTestStore();
   const { records } = await stageContent(store, text);
   const people = await Promise.all(
     records.people.map(async ({ photoUri: name, ...fields }) => ({

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 
 import { createFakeJpeg } from '../../../test/fakes/fakePhotos';
 import { appRecordsArbitrary } from '../../../test/fixtures/backupArbitraries';
-import { createBackupStore, stageContent } from '../../../test/support/backupStore';
+import { stageContent } from '../../../test/support/stageContent';
+import { createTestStore } from '../../../test/support/testStore';
 import { toAppRecords } from '../../domain/data/appData';
 import { exportBackup } from './exportBackup';
 import { importBackup } from './importBackup';
@@ -19,14 +20,15 @@ function getContent({ state, services }) {
 
 test('an export followed by an import on another device restores every field', async () => {
   const property = fc.asyncProperty(appRecordsArbitrary, async (records) => {
-    const source = await createBackupStore(records);
+    const source = await createTestStore(records);
     for (const { photoUri } of records.people) {
-      if (photoUri)
+      if (photoUri) {
         source.services.fileStorage.files.set(`photos/${photoUri}`, createFakeJpeg(photoUri));
+      }
     }
     const { file } = await exportBackup(source);
 
-    const target = await createBackupStore();
+    const target = await createTestStore();
     const backup = await stageContent(target, await source.services.fileStorage.readBytes(file));
     await importBackup(target, backup, 'replace');
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { buildImportedContact } from '../../../test/fixtures/importedContacts';
 import { buildMoment, buildPerson, NOW, TODAY } from '../../../test/fixtures/records';
-import { createBackupStore } from '../../../test/support/backupStore';
+import { createTestStore } from '../../../test/support/testStore';
 import { mergeRecords } from '../../domain/backup/mergeRecords';
 import type { Circle } from '../../domain/circles/circle';
 import { getCircleNameError } from '../../domain/circles/getCircleNameError';
@@ -67,8 +67,9 @@ const ACTIONS: Record<string, (step: Step) => unknown> = {
     person.giftIdeas.forEach((giftIdea) => markGiftAsGiven(store, person.id, giftIdea)),
   editMoment({ store, previousRecords, pickItem }) {
     const moment = pickItem(previousRecords.moments);
-    if (moment)
+    if (moment) {
       updateMoment(store, moment, { kind: 'Call', date: TODAY, title: 'Call', note: null });
+    }
   },
   deleteMoment({ store, records, pickItem }) {
     if (records.moments.length > 0) deleteMoment(store, pickItem(records.moments));
@@ -125,7 +126,7 @@ test('the records after any sequence of edits, merges, imports and Undo are a va
     maxLength: 40,
   });
   const property = fc.asyncProperty(actionNames, fc.gen(), async (names, generateValue) => {
-    const store = await createBackupStore(INITIAL_RECORDS);
+    const store = await createTestStore(INITIAL_RECORDS);
     const pickItem = <Item>(items: readonly Item[]): Item =>
       items[generateValue(fc.nat) % items.length];
     let previousRecords = INITIAL_RECORDS;

@@ -1,6 +1,6 @@
 import { createFakeJpeg } from '../../../test/fakes/fakePhotos';
 import { buildMoment, buildPerson, NOW } from '../../../test/fixtures/records';
-import { createBackupStore } from '../../../test/support/backupStore';
+import { createTestStore } from '../../../test/support/testStore';
 import { InsufficientStorageError } from '../../domain/backup/backupErrors';
 import { TaskCancelledError } from '../../domain/tasks/taskRunner';
 import { addPerson } from '../actions/people';
@@ -11,7 +11,7 @@ import { exportBackup } from './exportBackup';
 let store;
 let fileStorage;
 beforeEach(async () => {
-  store = await createBackupStore({
+  store = await createTestStore({
     people: [buildPerson({ id: 'mara', name: 'Mara', photoUri: 'mara.jpg' }), buildPerson()],
     moments: [buildMoment({ personId: 'mara' })],
   });
@@ -49,7 +49,7 @@ test('exportBackup leaves out and reports a missing photo file', async () => {
 
 test('exportBackup never holds all photos in one write', async () => {
   const people = Array.from({ length: 10 }, () => buildPerson({ photoUri: 'large.jpg' }));
-  store = await createBackupStore({ people });
+  store = await createTestStore({ people });
   fileStorage = store.services.fileStorage;
   fileStorage.files.set('photos/large.jpg', createFakeJpeg('x'.repeat(100_000)));
   const byteCounts = [];

@@ -5,7 +5,7 @@ import type { Timestamp } from '../../domain/dates/calendarDate';
 import type { Person } from '../../domain/people/person';
 import { createPhaseRunner } from '../../domain/tasks/taskPhases';
 import type { TaskOptions, TaskRunner } from '../../domain/tasks/taskRunner';
-import { COLLECTION_NAMES } from '../../formats/backup/backupFormat';
+import { RECORD_LIST_NAMES } from '../../formats/backup/backupFormat';
 import { writeBackup } from '../../formats/backup/writeBackup';
 import type { FileLocation } from '../../services/fileStorage';
 import { getTimestamp } from '../changes';
@@ -117,8 +117,9 @@ async function verifyFile(
 
   checkCount('bytes', storedByteCount, backupFile.byteCount);
   checkCount('photos', photoCount, countBackupContents(expected).photoCount);
-  for (const name of COLLECTION_NAMES)
+  for (const name of RECORD_LIST_NAMES) {
     checkCount(name, records[name].length, expected[name].length);
+  }
 }
 
 function checkCount(label: string, count: number | null, expectedCount: number): void {

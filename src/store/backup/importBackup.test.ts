@@ -1,6 +1,7 @@
 import { buildBackupText } from '../../../test/fixtures/backupFiles';
 import { buildMoment, buildPerson } from '../../../test/fixtures/records';
-import { createBackupStore, stageContent } from '../../../test/support/backupStore';
+import { stageContent } from '../../../test/support/stageContent';
+import { createTestStore } from '../../../test/support/testStore';
 import { TaskCancelledError } from '../../domain/tasks/taskRunner';
 import { importBackup } from './importBackup';
 import { previewImport } from './previewImport';
@@ -21,7 +22,7 @@ const backupText = buildBackupText({
 let store;
 let backup;
 beforeEach(async () => {
-  store = await createBackupStore({
+  store = await createTestStore({
     people: [unchanged, renamed, localOnly],
     moments: [buildMoment({ personId: localOnly.id })],
   });

@@ -54,8 +54,9 @@ async function parseFile(
       const bytes = chunk.subarray(offset, offset + PARSE_BYTE_COUNT);
       for (const photo of parser.write(bytes)) await onPhoto(photo);
       parsedByteCount += bytes.length;
-      if (runner.isYieldDue())
+      if (runner.isYieldDue()) {
         await runner.yieldNow((parsedByteCount / byteCount) * PARSE_FRACTION);
+      }
     }
     chunk = await reader.read(READ_BYTE_COUNT);
   }

@@ -3,7 +3,8 @@ import { Base64 } from 'js-base64';
 import { createFakeJpeg } from '../../../test/fakes/fakePhotos';
 import { buildBackupText } from '../../../test/fixtures/backupFiles';
 import { buildCircle, buildMoment, buildPerson, buildTrip } from '../../../test/fixtures/records';
-import { createBackupStore, stageContent } from '../../../test/support/backupStore';
+import { stageContent } from '../../../test/support/stageContent';
+import { createTestStore } from '../../../test/support/testStore';
 import {
   InsufficientStorageError,
   InvalidBackupError,
@@ -22,7 +23,7 @@ const DAMAGED = 'Part of it is damaged, or isn’t JSON in UTF-8.';
 
 let store;
 beforeEach(async () => {
-  store = await createBackupStore();
+  store = await createTestStore();
 });
 
 function stagePeople(...people) {
@@ -69,33 +70,45 @@ describe('a backup', () => {
   const giftIdea = { id: 'gift', title: 'Apron' };
 
   test.each([
-    [{ people: undefined }, 'It has no list of “people”.'],
-    [{ moments: {} }, 'It has no list of “moments”.'],
-    [{ settings: undefined }, 'It has no “settings”.'],
-    [{ schemaVersion: '1' }, 'Its “schemaVersion” is missing or isn’t a version number.'],
-    [{ exportedAt: 'today' }, 'Its “exportedAt” is missing or isn’t a date and time.'],
-    [{ settings: { upcomingWindowDays: 9 } }, 'Its settings have an invalid “upcomingWindowDays”.'],
-    [{ people: [null] }, 'Person 1 has no details.'],
-    [{ people: [{ ...mara, name: undefined }] }, 'Person 1 has no “name”.'],
-    [{ people: [mara, mara] }, 'Person 2 (Mara) repeats an earlier id.'],
-    [
-      { people: [{ ...mara, birthDay: 31, birthMonth: 4 }] },
-      'Person 1 (Mara) has an invalid “birthDay”.',
-    ],
-    [
-      { people: [{ ...mara, giftIdeas: [giftIdea, giftIdea] }] },
-      'Person 1 (Mara) repeats an id in “giftIdeas”.',
-    ],
-    [
-      { moments: [buildMoment({ personId: 'absent' })] },
-      'Moment 1 (Coffee) belongs to a person who isn’t in the file.',
-    ],
-    [{ trips: [buildTrip({ endDate: '2027-02-04' })] }, 'Trip 1 (Lyon) ends before it starts.'],
-    [
-      { circles: [buildCircle({ name: 'Choir' }), buildCircle({ name: 'CHOIR' })] },
-      'It has two circles named “CHOIR”.',
-    ],
-  ])('with invalid content %# is refused with its cause', async (fields, reason) => {
+    { fields: { people: undefined }, reason: 'It has no list of “people”.' },
+    { fields: { moments: {} }, reason: 'It has no list of “moments”.' },
+    { fields: { settings: undefined }, reason: 'It has no “settings”.' },
+    {
+      fields: { schemaVersion: '1' },
+      reason: 'Its “schemaVersion” is missing or isn’t a version number.',
+    },
+    {
+      fields: { exportedAt: 'today' },
+      reason: 'Its “exportedAt” is missing or isn’t a date and time.',
+    },
+    {
+      fields: { settings: { upcomingWindowDays: 9 } },
+      reason: 'Its settings have an invalid “upcomingWindowDays”.',
+    },
+    { fields: { people: [null] }, reason: 'Person 1 has no details.' },
+    { fields: { people: [{ ...mara, name: undefined }] }, reason: 'Person 1 has no “name”.' },
+    { fields: { people: [mara, mara] }, reason: 'Person 2 (Mara) repeats an earlier id.' },
+    {
+      fields: { people: [{ ...mara, birthDay: 31, birthMonth: 4 }] },
+      reason: 'Person 1 (Mara) has an invalid “birthDay”.',
+    },
+    {
+      fields: { people: [{ ...mara, giftIdeas: [giftIdea, giftIdea] }] },
+      reason: 'Person 1 (Mara) repeats an id in “giftIdeas”.',
+    },
+    {
+      fields: { moments: [buildMoment({ personId: 'absent' })] },
+      reason: 'Moment 1 (Coffee) belongs to a person who isn’t in the file.',
+    },
+    {
+      fields: { trips: [buildTrip({ endDate: '2027-02-04' })] },
+      reason: 'Trip 1 (Lyon) ends before it starts.',
+    },
+    {
+      fields: { circles: [buildCircle({ name: 'Choir' }), buildCircle({ name: 'CHOIR' })] },
+      reason: 'It has two circles named “CHOIR”.',
+    },
+  ])('with invalid content is refused: $reason', async ({ fields, reason }) => {
     await expect(stageContent(store, buildBackupText(fields))).rejects.toEqual(
       new InvalidBackupError(reason),
     );

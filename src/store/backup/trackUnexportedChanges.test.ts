@@ -1,6 +1,6 @@
 import { createFakeServices } from '../../../test/fakes/fakeServices';
 import { buildPerson, NOW } from '../../../test/fixtures/records';
-import { createBackupStore } from '../../../test/support/backupStore';
+import { createTestStore } from '../../../test/support/testStore';
 import { createAppData, EMPTY_APP_DATA } from '../../domain/data/appData';
 import { addPerson } from '../actions/people';
 import { applyChange } from '../changes';
@@ -8,7 +8,7 @@ import { createStore } from '../createStore';
 import { trackUnexportedChanges } from './trackUnexportedChanges';
 
 test('the time of the first change is kept through later changes', async () => {
-  const store = await createBackupStore();
+  const store = await createTestStore();
   trackUnexportedChanges(store);
   addPerson(store, { name: 'Mara' });
   store.services.clock.now = new Date('2027-03-01T12:00:00Z');
@@ -25,7 +25,7 @@ test('loading stored data is not a change', () => {
 });
 
 test('removing every record leaves nothing unexported', async () => {
-  const store = await createBackupStore();
+  const store = await createTestStore();
   trackUnexportedChanges(store);
   addPerson(store, { name: 'Mara' });
   applyChange(store, EMPTY_APP_DATA);

@@ -9,10 +9,10 @@ import type { Store } from '../store';
  * The app must enter the background this soon after a launch. iOS asks for confirmation before a
  * call while the app stays in the foreground, so a later departure means that the user declined.
  */
-export const HANDOVER_TIMEOUT_MS = 60_000;
+const HANDOVER_TIMEOUT_MS = 60_000;
 
 /** After this long, the user is unlikely to remember whether the attempt succeeded. */
-export const CONTACT_ATTEMPT_TIMEOUT_MS = 3 * 24 * 60 * 60 * 1000;
+const CONTACT_ATTEMPT_TIMEOUT_MS = 3 * 24 * 60 * 60 * 1000;
 
 export function startContactAttempt(store: Store, personId: string, channel: ContactChannel): void {
   const now = store.services.clock.getNow();

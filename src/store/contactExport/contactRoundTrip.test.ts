@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { buildCircle, buildPerson } from '../../../test/fixtures/records';
-import { createBackupStore } from '../../../test/support/backupStore';
 import { readContacts } from '../../../test/support/contactFiles';
+import { createTestStore } from '../../../test/support/testStore';
 import { fromDayNumber, getDateParts } from '../../domain/dates/calendarDate';
 import { exportContacts } from './exportContacts';
 
@@ -92,7 +92,7 @@ test.each(['vCard', 'csv'] as const)(
             circleIds: circles.map(({ id }) => id),
           }),
         );
-        const store = await createBackupStore({ people, circles });
+        const store = await createTestStore({ people, circles });
         const { file } = await exportContacts(store, format);
 
         expect(await readContacts(await store.services.fileStorage.readBytes(file))).toMatchObject({

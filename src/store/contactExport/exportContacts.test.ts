@@ -1,8 +1,8 @@
 import ICAL from 'ical.js';
 
 import { buildMoment, buildPerson } from '../../../test/fixtures/records';
-import { createBackupStore } from '../../../test/support/backupStore';
 import { readFirstContact } from '../../../test/support/contactFiles';
+import { createTestStore } from '../../../test/support/testStore';
 import type { Person } from '../../domain/people/person';
 import { TaskCancelledError } from '../../domain/tasks/taskRunner';
 import { getPhotoLocation } from '../photos/savePhoto';
@@ -10,7 +10,7 @@ import { exportContacts } from './exportContacts';
 import type { ExportFormat } from './exportFormats';
 
 async function exportText(format: ExportFormat, fields: Partial<Person>): Promise<string> {
-  const store = await createBackupStore({ people: [buildPerson(fields)] });
+  const store = await createTestStore({ people: [buildPerson(fields)] });
   const { file } = await exportContacts(store, format);
   return store.services.fileStorage.readText(file);
 }
@@ -24,7 +24,7 @@ async function listOccurrences(fields: Partial<Person>, maxCount: number): Promi
 describe('vCard export', () => {
   test('embeds a photo that imports back unchanged', async () => {
     const base64 = 'QUJD'.repeat(30_000);
-    const store = await createBackupStore({ people: [buildPerson({ photoUri: 'a.jpg' })] });
+    const store = await createTestStore({ people: [buildPerson({ photoUri: 'a.jpg' })] });
     await store.services.fileStorage.writeBase64(getPhotoLocation('a.jpg'), base64);
     const { file } = await exportContacts(store, 'vCard');
     expect(
@@ -33,7 +33,7 @@ describe('vCard export', () => {
   });
 
   test('counts a missing photo and still exports the person', async () => {
-    const store = await createBackupStore({ people: [buildPerson({ photoUri: 'missing.jpg' })] });
+    const store = await createTestStore({ people: [buildPerson({ photoUri: 'missing.jpg' })] });
     expect(await exportContacts(store, 'vCard')).toMatchObject({
       personCount: 1,
       photoCount: 0,
@@ -63,7 +63,7 @@ describe('CSV export', () => {
   test('writes the date of the latest contact moment as the last contact', async () => {
     const person = buildPerson({ lastContactAt: '2026-01-01' });
     const moments = [buildMoment({ personId: person.id, date: '2026-12-01' })];
-    const store = await createBackupStore({ people: [person], moments });
+    const store = await createTestStore({ people: [person], moments });
     const { file } = await exportContacts(store, 'csv');
     expect(
       (await readFirstContact(await store.services.fileStorage.readBytes(file))).lastContactAt,
@@ -112,7 +112,7 @@ describe('iCalendar export', () => {
 });
 
 test('exportContacts leaves no file when cancelled', async () => {
-  const store = await createBackupStore({
+  const store = await createTestStore({
     people: Array.from({ length: 5000 }, () => buildPerson()),
   });
   await expect(exportContacts(store, 'vCard', { signal: AbortSignal.abort() })).rejects.toThrow(

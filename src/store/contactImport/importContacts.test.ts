@@ -1,7 +1,7 @@
 import { buildImportedContact } from '../../../test/fixtures/importedContacts';
 import { buildPerson } from '../../../test/fixtures/records';
-import { createBackupStore } from '../../../test/support/backupStore';
 import { listFiles, listPersonNames } from '../../../test/support/persistentStore';
+import { createTestStore } from '../../../test/support/testStore';
 import type { ContactDraft } from '../../domain/contactImport/contactDraft';
 import { DEFAULT_IMPORT_BATCH } from '../../domain/contactMatching/importBatch';
 import { matchContacts } from '../../domain/contactMatching/matchContacts';
@@ -23,7 +23,7 @@ async function importDrafts(store: Store, drafts: ContactDraft[], options?: Task
 }
 
 test('an undecodable photo is reported, and the other photos are saved', async () => {
-  const store = await createBackupStore();
+  const store = await createTestStore();
   const summary = await importDrafts(store, [
     { name: 'Ada', photo: TEXT_PHOTO },
     { name: 'Ben', photo: JPEG_PHOTO },
@@ -36,13 +36,13 @@ test('an undecodable photo is reported, and the other photos are saved', async (
 });
 
 test('embedded photos leave no file in the cache', async () => {
-  const store = await createBackupStore();
+  const store = await createTestStore();
   await importDrafts(store, [{ name: 'Ada', photo: TEXT_PHOTO }, { photo: JPEG_PHOTO }]);
   expect(await listFiles(store, 'cache')).toEqual([]);
 });
 
 test('a person who has a photo keeps it', async () => {
-  const store = await createBackupStore({
+  const store = await createTestStore({
     people: [buildPerson({ id: 'mara', photoUri: 'own.jpg' })],
   });
   await importDrafts(store, [{ photo: JPEG_PHOTO }]);
@@ -50,7 +50,7 @@ test('a person who has a photo keeps it', async () => {
 });
 
 test('a snapshot holds the data from before the import', async () => {
-  const store = await createBackupStore({ people: [buildPerson()] });
+  const store = await createTestStore({ people: [buildPerson()] });
   await importDrafts(store, [{ name: 'Ada' }]);
   expect(await readSnapshots(store.services.fileStorage)).toMatchObject([
     { reason: 'beforeImport', personCount: 1 },
@@ -58,14 +58,14 @@ test('a snapshot holds the data from before the import', async () => {
 });
 
 test('a cancelled import leaves no person and no photo', async () => {
-  const store = await createBackupStore();
+  const store = await createTestStore();
   const result = importDrafts(store, [{ photo: JPEG_PHOTO }], { signal: AbortSignal.abort() });
   await expect(result).rejects.toThrow(TaskCancelledError);
   expect([listPersonNames(store), await listFiles(store, 'photos')]).toEqual([[], []]);
 });
 
 test('a change that is made while the import runs is kept', async () => {
-  const store = await createBackupStore();
+  const store = await createTestStore();
   const onProgress = (fraction: number) => {
     if (fraction === 1 && store.state.data.people.size === 0) addPerson(store, { name: 'Ben' });
   };

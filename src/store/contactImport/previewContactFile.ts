@@ -7,7 +7,7 @@ import type { PickedFile } from '../../services/filePicker';
 import type { Store } from '../store';
 import { createImportPreview, type ImportPreview, READ_FRACTION } from './importPreview';
 
-export type ContactFilePreview =
+type ContactFilePreview =
   | { status: 'read'; preview: ImportPreview; columns: CsvColumn[] | null }
   | Exclude<ContactFileResult, { status: 'read' }>;
 

@@ -11,7 +11,7 @@ export function markNotificationsOffered(store: Store): void {
 /** Shows the system prompt and schedules the digests. Resolves to whether permission is granted. */
 export async function requestNotificationPermission(store: Store): Promise<boolean> {
   const { notificationScheduler } = store.services;
-  // After a failed request, the system settings are the way forward, as after a denial.
+  // A failed request counts as a denial, so that the screen offers the system settings.
   const permission = await notificationScheduler.requestPermission().catch(() => 'denied');
   markNotificationsOffered(store);
   await syncNotifications(store);

@@ -5,7 +5,7 @@ import type { Moment } from '../../domain/moments/moment';
 export type MomentSegment = readonly Moment[];
 
 /** A moment with every field at its limit takes 33 KB as JSON, so a segment is below 512 KB. */
-export const MAX_SEGMENT_LENGTH = 15;
+const MAX_SEGMENT_LENGTH = 15;
 
 const segmentsByTimeline = new WeakMap<readonly Moment[], readonly MomentSegment[]>();
 

@@ -5,7 +5,7 @@ export interface Page {
   readonly textLength: number;
 }
 
-export interface SerializedPage {
+interface SerializedPage {
   readonly items: readonly object[];
   readonly text: string;
 }
@@ -14,7 +14,7 @@ export interface SerializedPage {
  * In UTF-16 code units, each at most 3 bytes of UTF-8. Only a page with a single item can be longer.
  * A small page keeps the write after one edit small.
  */
-export const MAX_PAGE_TEXT_LENGTH = 64 * 1024;
+const MAX_PAGE_TEXT_LENGTH = 64 * 1024;
 
 /** A shorter page is rewritten with a changed neighbor, so that short pages do not accumulate. */
 const MIN_PAGE_TEXT_LENGTH = MAX_PAGE_TEXT_LENGTH / 2;

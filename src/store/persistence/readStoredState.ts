@@ -5,7 +5,7 @@ import { joinPageItems, type Page, parsePageItems } from './pages';
 import { isStorageEmpty, readStorageIndex, type StorageIndex } from './storageIndex';
 import type { StoredState } from './storedState';
 
-export interface ReadResult {
+interface ReadResult {
   /** `null` when no data was ever committed. */
   storedState: StoredState | null;
   index: StorageIndex;

@@ -71,7 +71,7 @@ test('a change after the stop function is not written', async () => {
 });
 
 describe('when a write fails', () => {
-  async function failToAddBen() {
+  async function addPersonWithFullStorage() {
     const services = await createSeededServices(DATA);
     const store = await startPersistentStore(services);
     services.keyValueStorage.maxTotalByteCount = 0;
@@ -81,19 +81,19 @@ describe('when a write fails', () => {
   }
 
   test('hasWriteFailed is set and the edit stays in memory', async () => {
-    const { store } = await failToAddBen();
+    const { store } = await addPersonWithFullStorage();
 
     expect([store.state.hasWriteFailed, listPersonNames(store)]).toEqual([true, ['Ana', 'Ben']]);
   });
 
   test('flushWrites resolves to false while the storage is full', async () => {
-    const { store } = await failToAddBen();
+    const { store } = await addPersonWithFullStorage();
 
     expect(await flushWrites(store)).toBe(false);
   });
 
   test('a return to the foreground retries the write', async () => {
-    const { services, store } = await failToAddBen();
+    const { services, store } = await addPersonWithFullStorage();
     services.keyValueStorage.maxTotalByteCount = Infinity;
 
     services.appLifecycle.emitState('foreground');
@@ -103,7 +103,7 @@ describe('when a write fails', () => {
   });
 
   test('flushWrites persists the edit once there is space', async () => {
-    const { services, store } = await failToAddBen();
+    const { services, store } = await addPersonWithFullStorage();
     services.keyValueStorage.maxTotalByteCount = Infinity;
 
     await flushWrites(store);

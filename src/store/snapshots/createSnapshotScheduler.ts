@@ -5,7 +5,7 @@ import { createDailySnapshot } from './createDailySnapshot';
 /** Keeps the work away from start-up and from the interaction that changed the data. */
 export const DAILY_SNAPSHOT_DELAY_MS = 10_000;
 
-export interface SnapshotScheduler {
+interface SnapshotScheduler {
   /** Starts the delay if a snapshot is due for a date that this scheduler has not yet handled. */
   scheduleSnapshot(): void;
   stop(): void;

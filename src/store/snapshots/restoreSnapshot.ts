@@ -38,9 +38,9 @@ export function restoreSnapshot(store: Store, snapshot: Snapshot): Promise<void>
 async function restorePhotos({ services, persistence }: Store, data: AppData): Promise<AppData> {
   const { fileStorage } = services;
   const availableNames = new Set(await fileStorage.listFileNames('photos'));
-  const archivedNames = new Set(await fileStorage.listFileNames('snapshots'));
+  const snapshotFileNames = new Set(await fileStorage.listFileNames('snapshots'));
   for (const { photoUri } of data.people.values()) {
-    if (!photoUri || availableNames.has(photoUri) || !archivedNames.has(photoUri)) continue;
+    if (!photoUri || availableNames.has(photoUri) || !snapshotFileNames.has(photoUri)) continue;
     // If the restore fails later, clean-up moves the file back.
     persistence.photoCleanupCandidates.add(photoUri);
     await fileStorage.moveFile(getSnapshotFile(photoUri), getPhotoLocation(photoUri));

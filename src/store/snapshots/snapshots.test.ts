@@ -120,7 +120,7 @@ describe('a daily snapshot', () => {
   });
 });
 
-test('an archived photo is deleted with the last snapshot that needs it', async () => {
+test('a photo in the snapshot directory is deleted with the last snapshot that needs it', async () => {
   const { store } = await startWithSnapshot();
   deletePeople(store, ['ana']);
   await advanceTime(UNDO_TIMEOUT_MS);
