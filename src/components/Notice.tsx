@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '../theme/metrics';
-import { createStylesHook, useTheme } from '../theme/theme';
+import { useTheme } from '../theme/theme';
 import type { TintName } from '../theme/tints';
 import { Button, type ButtonProps } from './Button';
 import { Icon } from './Icon';
@@ -29,7 +29,6 @@ export function Notice({
   action,
   onDismiss,
 }: NoticeProps): ReactElement {
-  const styles = useStyles();
   const { tints } = useTheme();
   return (
     <View style={[styles.notice, { backgroundColor: tints[tint].background }]}>
@@ -50,7 +49,7 @@ export function Notice({
   );
 }
 
-const useStyles = createStylesHook(() => ({
+const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
     alignItems: 'flex-start',
@@ -60,4 +59,4 @@ const useStyles = createStylesHook(() => ({
   },
   content: { flex: 1, gap: 2 },
   action: { alignSelf: 'flex-start', marginTop: spacing.sm, borderWidth: 0 },
-}));
+});

@@ -8,29 +8,29 @@ interface DiscardGuard {
   allowLeaving(): void;
 }
 
-/** While `hasUnsavedChanges`, holds back Cancel, swipe back and Android back for confirmation. */
+/** While `hasUnsavedChanges`, defers Cancel, swipe back and Android back until confirmed. */
 export function useDiscardGuard(hasUnsavedChanges: boolean, onDiscard?: () => void): DiscardGuard {
   const navigation = useNavigation();
-  const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
+  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
   // A ref, because `usePreventRemove` reads the last rendered value and saving leaves at once.
-  const isLeavingAllowed = useRef(false);
+  const isLeavingAllowedRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    if (isLeavingAllowed.current) navigation.dispatch(data.action);
-    else setHeldAction(data.action);
+    if (isLeavingAllowedRef.current) navigation.dispatch(data.action);
+    else setPendingAction(data.action);
   });
 
   return {
     dialogProps: {
-      isOpen: heldAction !== null,
-      onClose: () => setHeldAction(null),
+      isOpen: pendingAction !== null,
+      onClose: () => setPendingAction(null),
       onConfirm() {
         onDiscard?.();
-        if (heldAction) navigation.dispatch(heldAction);
+        if (pendingAction) navigation.dispatch(pendingAction);
       },
     },
     allowLeaving() {
-      isLeavingAllowed.current = true;
+      isLeavingAllowedRef.current = true;
     },
   };
 }

@@ -4,7 +4,7 @@ import { type ImageStyle, StyleSheet, type TextStyle, type ViewStyle } from 'rea
 import { type Colors, DARK_COLORS, LIGHT_COLORS } from './colors';
 import { DARK_TINTS, LIGHT_TINTS, type Tint, type TintName } from './tints';
 
-export interface Theme {
+interface Theme {
   scheme: 'light' | 'dark';
   colors: Colors;
   tints: Record<TintName, Tint>;

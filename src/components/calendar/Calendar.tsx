@@ -96,7 +96,7 @@ export function Calendar({
     });
   }
 
-  function step(direction: 1 | -1): void {
+  function changePage(direction: 1 | -1): void {
     const date = addMonths(shownDate, direction * view.stepMonthCount);
     if (date >= EARLIEST_DATE && date <= LATEST_DATE) setShownDate(date);
   }
@@ -121,9 +121,13 @@ export function Calendar({
         <IconButton
           icon={ChevronLeft}
           label={`Previous ${view.stepName}`}
-          onPress={() => step(-1)}
+          onPress={() => changePage(-1)}
         />
-        <IconButton icon={ChevronRight} label={`Next ${view.stepName}`} onPress={() => step(1)} />
+        <IconButton
+          icon={ChevronRight}
+          label={`Next ${view.stepName}`}
+          onPress={() => changePage(1)}
+        />
       </View>
       <View aria-hidden style={[styles.weekdays, viewName !== 'days' && styles.hidden]}>
         {Array.from({ length: 7 }, (_, index) => (

@@ -1,8 +1,8 @@
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import { type ReactElement, useState } from 'react';
 
+import { PickerField, type PickerFieldProps } from '../fields/PickerField';
 import { useLocale } from '../localeContext';
-import { PickerField, type PickerFieldProps } from '../PickerField';
 import { DateSheet, type DateSheetProps } from './DateSheet';
 
 type DateFieldProps = Omit<DateSheetProps, 'isOpen' | 'title' | 'onClose'> &

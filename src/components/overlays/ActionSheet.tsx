@@ -1,11 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme/metrics';
 import { Icon } from '../Icon';
-import { ListRow } from '../ListRow';
+import { ListRow } from '../lists/ListRow';
 import { Sheet, type SheetProps } from './Sheet';
+import { SheetRows } from './SheetRows';
 
 export interface SheetAction {
   title: string;
@@ -24,7 +23,7 @@ interface ActionSheetProps extends Pick<SheetProps, 'isOpen' | 'title' | 'onClos
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
   return (
     <Sheet {...sheetProps}>
-      <View style={styles.rows}>
+      <SheetRows>
         {actions.map(({ title, subtitle, icon, isDestructive, onPress }, index) => (
           <ListRow
             key={index}
@@ -40,9 +39,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
             }}
           />
         ))}
-      </View>
+      </SheetRows>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ rows: { marginHorizontal: -spacing.lg } });

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme/metrics';
 import { Button } from '../Button';
+import { TextField } from '../fields/TextField';
 import { Text } from '../Text';
-import { TextField } from '../TextField';
 import { useAnnouncement } from '../useAnnouncement';
 import { Dialog, type DialogProps } from './Dialog';
 
@@ -81,7 +81,7 @@ function TaskControls({
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
-          returnKeyType="done"
+          enterKeyHint="done"
           style={styles.gapBelow}
         />
       ) : null}

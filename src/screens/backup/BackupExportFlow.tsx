@@ -1,11 +1,11 @@
 import Archive from 'lucide-react-native/icons/archive';
 import { type ReactElement, useState } from 'react';
 
-import { type Failure, FailureStep } from '../../components/FailureStep';
-import { ProgressStep } from '../../components/ProgressStep';
-import { Screen } from '../../components/Screen';
-import { TopBar } from '../../components/TopBar';
-import { useCancellableTask } from '../../components/useCancellableTask';
+import { Screen } from '../../components/layout/Screen';
+import { TopBar } from '../../components/layout/TopBar';
+import { type Failure, FailureStep } from '../../components/tasks/FailureStep';
+import { ProgressStep } from '../../components/tasks/ProgressStep';
+import { useCancellableTask } from '../../components/tasks/useCancellableTask';
 import { TaskCancelledError } from '../../domain/tasks/taskRunner';
 import { exportBackup, type ExportedBackup } from '../../store/backup/exportBackup';
 import { useStore } from '../../store/storeContext';

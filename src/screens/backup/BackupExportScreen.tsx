@@ -4,5 +4,5 @@ import type { ScreenProps } from '../routes';
 import { BackupExportFlow } from './BackupExportFlow';
 
 export function BackupExportScreen({ navigation }: ScreenProps<'BackupExport'>): ReactElement {
-  return <BackupExportFlow onClose={() => navigation.goBack()} />;
+  return <BackupExportFlow onClose={navigation.goBack} />;
 }

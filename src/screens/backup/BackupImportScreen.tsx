@@ -2,10 +2,10 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import type { ReactElement } from 'react';
 
-import { FailureStep } from '../../components/FailureStep';
-import { ProgressStep } from '../../components/ProgressStep';
-import { Screen } from '../../components/Screen';
-import { TopBar } from '../../components/TopBar';
+import { Screen } from '../../components/layout/Screen';
+import { TopBar } from '../../components/layout/TopBar';
+import { FailureStep } from '../../components/tasks/FailureStep';
+import { ProgressStep } from '../../components/tasks/ProgressStep';
 import type { ScreenProps } from '../routes';
 import { ImportDoneStep } from './ImportDoneStep';
 import { ImportIntroStep } from './ImportIntroStep';
@@ -15,11 +15,10 @@ import { useBackupImport } from './useBackupImport';
 export function BackupImportScreen({ navigation }: ScreenProps<'BackupImport'>): ReactElement {
   const { step, fraction, chooseFile, applyImport, cancelTask } = useBackupImport();
   const isIntro = step.name === 'intro' || step.name === 'picking';
-  const goBack = (): void => navigation.goBack();
 
   return (
     <Screen>
-      <TopBar onBack={goBack} title={isIntro ? undefined : 'Import backup'} />
+      <TopBar onBack={navigation.goBack} title={isIntro ? undefined : 'Import backup'} />
       {isIntro && (
         <ImportIntroStep
           isPicking={step.name === 'picking'}
@@ -52,7 +51,9 @@ export function BackupImportScreen({ navigation }: ScreenProps<'BackupImport'>):
           onCancel={fraction < 1 ? cancelTask : undefined}
         />
       )}
-      {step.name === 'done' && <ImportDoneStep contents={step.contents} onDone={goBack} />}
+      {step.name === 'done' && (
+        <ImportDoneStep contents={step.contents} onDone={navigation.goBack} />
+      )}
       {step.name === 'failed' && (
         <FailureStep
           failure={step.failure}

@@ -1,8 +1,8 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 
-import { FileCard } from '../../components/FileCard';
-import { FileDeliveryStep } from '../../components/FileDeliveryStep';
+import { FileCard } from '../../components/tasks/FileCard';
+import { FileDeliveryStep } from '../../components/tasks/FileDeliveryStep';
 import { formatBackupContents } from '../../domain/backup/backupContents';
 import { formatByteCount } from '../../domain/backup/formatByteCount';
 import { saveBackup, shareBackup } from '../../store/backup/deliverBackup';

@@ -5,8 +5,8 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 
 import { BADGE_DIVIDER_INSET, IconBadge } from '../../components/IconBadge';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
 import type { ChangeCounts, RecordChanges } from '../../domain/backup/countRecordChanges';
 import { formatCount } from '../../domain/formatting/formatCount';
 

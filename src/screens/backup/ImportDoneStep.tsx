@@ -2,9 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 
-import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
-import { ScrollContent } from '../../components/ScrollContent';
+import { BottomBar } from '../../components/layout/BottomBar';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StatusView } from '../../components/StatusView';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { type BackupContents, formatBackupContents } from '../../domain/backup/backupContents';

@@ -4,13 +4,13 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactElement } from 'react';
 
-import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { BADGE_DIVIDER_INSET, IconBadge } from '../../components/IconBadge';
-import { LargeTitle } from '../../components/LargeTitle';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { ScrollContent } from '../../components/ScrollContent';
+import { BottomBar } from '../../components/layout/BottomBar';
+import { LargeTitle } from '../../components/layout/LargeTitle';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
 import { Text } from '../../components/Text';
 import { BACKUP_LIMITS } from '../../domain/backup/backupLimits';
 import { formatByteCount } from '../../domain/backup/formatByteCount';

@@ -1,16 +1,15 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
-import { FileCard } from '../../components/FileCard';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
+import { BottomBar } from '../../components/layout/BottomBar';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { Section } from '../../components/layout/Section';
+import { ChoiceRow } from '../../components/lists/ChoiceRow';
+import { ListGroup } from '../../components/lists/ListGroup';
 import { useLocale } from '../../components/localeContext';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
-import { ScrollContent } from '../../components/ScrollContent';
-import { Section } from '../../components/Section';
-import { SelectionMark } from '../../components/SelectionMark';
+import { FileCard } from '../../components/tasks/FileCard';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { countBackupContents, formatBackupContents } from '../../domain/backup/backupContents';
 import type { ImportMode } from '../../domain/backup/importMode';
@@ -61,13 +60,11 @@ export function ImportPreviewStep(props: ImportPreviewStepProps): ReactElement {
           <View role="radiogroup" aria-label="How to import">
             <ListGroup>
               {MODE_OPTIONS.map(({ value, title, subtitle }) => (
-                <ListRow
+                <ChoiceRow
                   key={value}
-                  role="radio"
-                  aria-checked={value === mode}
+                  isSelected={value === mode}
                   title={title}
                   subtitle={subtitle}
-                  trailing={<SelectionMark isSelected={value === mode} />}
                   onPress={() => setMode(value)}
                 />
               ))}

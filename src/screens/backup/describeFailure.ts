@@ -1,4 +1,4 @@
-import type { Failure } from '../../components/FailureStep';
+import type { Failure } from '../../components/tasks/FailureStep';
 import {
   InsufficientStorageError,
   InvalidBackupError,

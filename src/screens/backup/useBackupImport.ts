@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { Failure } from '../../components/FailureStep';
-import { useCancellableTask } from '../../components/useCancellableTask';
+import type { Failure } from '../../components/tasks/FailureStep';
+import { useCancellableTask } from '../../components/tasks/useCancellableTask';
 import { type BackupContents, countBackupContents } from '../../domain/backup/backupContents';
 import type { ImportMode } from '../../domain/backup/importMode';
 import { toAppRecords } from '../../domain/data/appData';

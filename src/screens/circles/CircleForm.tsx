@@ -1,19 +1,19 @@
 import { type ReactElement, useMemo } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import { FieldFrame } from '../../components/FieldFrame';
-import { IntervalPicker, type IntervalValue } from '../../components/IntervalPicker';
-import { ListGroup } from '../../components/ListGroup';
+import { FieldFrame } from '../../components/fields/FieldFrame';
+import { IntervalPicker, type IntervalValue } from '../../components/fields/IntervalPicker';
+import { TextField } from '../../components/fields/TextField';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { SwitchRow } from '../../components/lists/SwitchRow';
 import { useSheetCloseGuard } from '../../components/overlays/sheetContext';
 import { SheetFormActions } from '../../components/overlays/SheetFormActions';
-import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
-import { TextField } from '../../components/TextField';
 import { type Circle, createCircle, MAX_CIRCLE_NAME_LENGTH } from '../../domain/circles/circle';
 import { getCircleNameError } from '../../domain/circles/getCircleNameError';
+import { listReminderDisabledIds } from '../../domain/circles/listReminderDisabledIds';
 import { getContactIntervalError } from '../../domain/contact/getContactIntervalError';
 import { formatPersonCount } from '../../domain/formatting/formatCount';
-import type { Person } from '../../domain/people/person';
 import { setPeopleInterval } from '../../store/actions/bulkEdits';
 import { addCircle, deleteCircle, updateCircle } from '../../store/actions/circles';
 import { useStore, useStoreState } from '../../store/storeContext';
@@ -32,10 +32,11 @@ interface CircleFormValues {
 interface CircleFormProps {
   /** `null` creates a circle. */
   circle: Circle | null;
-  onDone: () => void;
+  onClose: () => void;
+  onAdded?: (circle: Circle) => void;
 }
 
-export function CircleForm({ circle, onDone }: CircleFormProps): ReactElement {
+export function CircleForm({ circle, onClose, onAdded }: CircleFormProps): ReactElement {
   const store = useStore();
   const circles = useStoreState(({ data }) => data.circles);
   const otherCircles = circles.filter(({ id }) => id !== circle?.id);
@@ -69,12 +70,16 @@ export function CircleForm({ circle, onDone }: CircleFormProps): ReactElement {
 
   const submitForm = handleSubmit((values) => {
     const fields = { name: values.name, color: values.color, ...values.interval };
-    if (circle) updateCircle(store, circle, fields);
-    else addCircle(store, fields);
+    if (circle) {
+      updateCircle(store, circle, fields);
+    } else {
+      const addedCircle = addCircle(store, fields);
+      onAdded?.(addedCircle);
+    }
     if (values.enablesMemberReminders && reminderDisabledIds.length > 0) {
       setPeopleInterval(store, reminderDisabledIds, INHERITED_INTERVAL);
     }
-    onDone();
+    onClose();
   });
 
   function saveCircle(): void {
@@ -83,7 +88,7 @@ export function CircleForm({ circle, onDone }: CircleFormProps): ReactElement {
 
   function removeCircle(customCircle: Circle): void {
     deleteCircle(store, customCircle);
-    onDone();
+    onClose();
   }
 
   return (
@@ -145,10 +150,4 @@ function toFormValues(circle: Circle): CircleFormValues {
     interval: { contactIntervalDays, isContactReminderDisabled },
     enablesMemberReminders: false,
   };
-}
-
-function listReminderDisabledIds(people: ReadonlyMap<string, Person>, circleId: string): string[] {
-  return [...people.values()]
-    .filter((person) => person.isContactReminderDisabled && person.circleIds.includes(circleId))
-    .map(({ id }) => id);
 }

@@ -3,10 +3,11 @@ import { memo, type ReactElement } from 'react';
 
 import { AvatarStack } from '../../components/AvatarStack';
 import { IconBadge } from '../../components/IconBadge';
-import { ListRow } from '../../components/ListRow';
+import { ListRow } from '../../components/lists/ListRow';
 import type { Circle } from '../../domain/circles/circle';
 import { formatContactInterval } from '../../domain/formatting/durations';
 import { formatPersonCount } from '../../domain/formatting/formatCount';
+import { joinLabels } from '../../domain/formatting/joinLabels';
 import type { Person } from '../../domain/people/person';
 import { getTintNameForColor } from '../../theme/tints';
 import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
@@ -36,8 +37,8 @@ export const CircleRow = memo(function CircleRow({
 });
 
 function describeCircle(circle: Circle, memberCount: number): string {
+  const { contactIntervalDays: days, isContactReminderDisabled } = circle;
   const members = memberCount === 0 ? 'No one yet' : formatPersonCount(memberCount);
-  if (circle.isContactReminderDisabled) return `${members} · ${formatContactInterval(null)}`;
-  if (circle.contactIntervalDays === null) return members;
-  return `${members} · ${formatContactInterval(circle.contactIntervalDays)}`;
+  if (isContactReminderDisabled) return joinLabels(members, formatContactInterval(null));
+  return joinLabels(members, days !== null && formatContactInterval(days));
 }

@@ -1,13 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
-import { LargeTitle } from '../../components/LargeTitle';
+import { BottomBar } from '../../components/layout/BottomBar';
+import { LargeTitle } from '../../components/layout/LargeTitle';
+import { Screen } from '../../components/layout/Screen';
+import { TopBar } from '../../components/layout/TopBar';
+import { createListSection, SectionedList } from '../../components/lists/SectionedList';
 import { Sheet } from '../../components/overlays/Sheet';
-import { Screen } from '../../components/Screen';
-import { createListSection, SectionedList } from '../../components/SectionedList';
-import { TopBar } from '../../components/TopBar';
 import type { Circle } from '../../domain/circles/circle';
 import { groupPeopleByCircleId } from '../../domain/circles/groupPeopleByCircleId';
 import { useStoreState } from '../../store/storeContext';
@@ -31,7 +31,7 @@ export function CirclesScreen({ navigation }: ScreenProps<'Circles'>): ReactElem
 
   return (
     <Screen>
-      <TopBar onBack={() => navigation.goBack()} />
+      <TopBar onBack={navigation.goBack} />
       <SectionedList
         header={
           <LargeTitle title="Circles" subtitle="Each circle can have its own contact interval." />
@@ -46,7 +46,7 @@ export function CirclesScreen({ navigation }: ScreenProps<'Circles'>): ReactElem
         title={editedCircle === 'new' ? 'New circle' : 'Edit circle'}
         onClose={closeEditor}
       >
-        <CircleForm circle={editedCircle === 'new' ? null : editedCircle} onDone={closeEditor} />
+        <CircleForm circle={editedCircle === 'new' ? null : editedCircle} onClose={closeEditor} />
       </Sheet>
     </Screen>
   );

@@ -9,7 +9,7 @@ import { useStore } from '../../store/storeContext';
 import { showToast } from '../../store/toasts';
 import { CONTACT_CHANNELS } from './contactChannels';
 
-export interface ContactLauncher {
+interface ContactLauncher {
   /** Hands over to the phone's own app, after asking which value to use when there are several. */
   launchContact(channel: ContactChannel): void;
   /** The sheet that asks. Render it anywhere in the calling component. */

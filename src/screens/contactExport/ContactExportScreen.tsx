@@ -2,13 +2,13 @@ import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '../../components/Button';
-import { FailureStep } from '../../components/FailureStep';
-import { ProgressStep } from '../../components/ProgressStep';
-import { Screen } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { TopBar } from '../../components/layout/TopBar';
 import { StatusView } from '../../components/StatusView';
-import { TopBar } from '../../components/TopBar';
-import { useCancellableTask } from '../../components/useCancellableTask';
+import { FailureStep } from '../../components/tasks/FailureStep';
+import { ProgressStep } from '../../components/tasks/ProgressStep';
+import { useCancellableTask } from '../../components/tasks/useCancellableTask';
 import { TaskCancelledError } from '../../domain/tasks/taskRunner';
 import { type ContactExport, exportContacts } from '../../store/contactExport/exportContacts';
 import type { ExportFormat } from '../../store/contactExport/exportFormats';
@@ -35,7 +35,6 @@ export function ContactExportScreen({ navigation }: ScreenProps<'ContactExport'>
   const [format, setFormat] = useState<ExportFormat>('vCard');
   const [step, setStep] = useState<ExportStep>({ name: 'format' });
   const { fraction, startTask, cancelTask } = useCancellableTask();
-  const closeScreen = (): void => navigation.goBack();
 
   async function createFile(): Promise<void> {
     setStep({ name: 'exporting' });
@@ -49,7 +48,7 @@ export function ContactExportScreen({ navigation }: ScreenProps<'ContactExport'>
   if (!hasPeople) {
     return (
       <Screen>
-        <TopBar onBack={closeScreen} title="Export contacts" />
+        <TopBar onBack={navigation.goBack} title="Export contacts" />
         <ScrollContent>
           <StatusView
             icon={Users}
@@ -65,7 +64,10 @@ export function ContactExportScreen({ navigation }: ScreenProps<'ContactExport'>
 
   return (
     <Screen>
-      <TopBar onBack={closeScreen} title={step.name === 'format' ? undefined : 'Export contacts'} />
+      <TopBar
+        onBack={navigation.goBack}
+        title={step.name === 'format' ? undefined : 'Export contacts'}
+      />
       {step.name === 'format' && (
         <FormatStep
           format={format}
@@ -83,7 +85,7 @@ export function ContactExportScreen({ navigation }: ScreenProps<'ContactExport'>
         />
       )}
       {step.name === 'ready' && (
-        <FileReadyStep contactExport={step.contactExport} onDone={closeScreen} />
+        <FileReadyStep contactExport={step.contactExport} onDone={navigation.goBack} />
       )}
       {step.name === 'failed' && (
         <FailureStep

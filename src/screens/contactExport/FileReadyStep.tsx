@@ -2,9 +2,9 @@ import FileCheck from 'lucide-react-native/icons/file-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
-import { FileCard } from '../../components/FileCard';
-import { FileDeliveryStep } from '../../components/FileDeliveryStep';
 import { Notice } from '../../components/Notice';
+import { FileCard } from '../../components/tasks/FileCard';
+import { FileDeliveryStep } from '../../components/tasks/FileDeliveryStep';
 import { formatCount, formatPersonCount } from '../../domain/formatting/formatCount';
 import type { ContactExport } from '../../store/contactExport/exportContacts';
 import { useStore } from '../../store/storeContext';

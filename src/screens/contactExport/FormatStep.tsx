@@ -3,15 +3,14 @@ import Info from 'lucide-react-native/icons/info';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { BADGE_DIVIDER_INSET, IconBadge } from '../../components/IconBadge';
-import { LargeTitle } from '../../components/LargeTitle';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
+import { BottomBar } from '../../components/layout/BottomBar';
+import { LargeTitle } from '../../components/layout/LargeTitle';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { ChoiceRow } from '../../components/lists/ChoiceRow';
+import { ListGroup } from '../../components/lists/ListGroup';
 import { Notice } from '../../components/Notice';
-import { ScrollContent } from '../../components/ScrollContent';
-import { SelectionMark } from '../../components/SelectionMark';
 import { formatCount, formatPersonCount } from '../../domain/formatting/formatCount';
 import {
   countDates,
@@ -54,14 +53,12 @@ export function FormatStep({
             {EXPORT_FORMATS.map((option) => {
               const { icon, tint, title, description } = FORMAT_OPTIONS[option];
               return (
-                <ListRow
+                <ChoiceRow
                   key={option}
-                  role="radio"
-                  aria-checked={option === format}
+                  isSelected={option === format}
                   title={title}
                   subtitle={description}
                   leading={!isNarrow && <IconBadge icon={icon} tint={tint} />}
-                  trailing={<SelectionMark isSelected={option === format} />}
                   onPress={() => onChangeFormat(option)}
                 />
               );

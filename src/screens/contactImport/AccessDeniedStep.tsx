@@ -2,11 +2,11 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { ScrollContent } from '../../components/ScrollContent';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StatusView } from '../../components/StatusView';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { openSystemSettings } from '../../store/actions/openSystemSettings';
 import { useStore } from '../../store/storeContext';
-import { showToast } from '../../store/toasts';
 import { StepFrame } from './StepFrame';
 
 const TITLE = 'Keeper can’t see your contacts';
@@ -25,12 +25,6 @@ export function AccessDeniedStep({
   const store = useStore();
   useAnnouncement(TITLE);
 
-  function openSettings(): void {
-    store.services.linkOpener
-      .openSettings()
-      .catch(() => showToast(store, 'Could not open settings'));
-  }
-
   return (
     <StepFrame onBack={onBack}>
       <ScrollContent>
@@ -40,7 +34,7 @@ export function AccessDeniedStep({
           title={TITLE}
           message="Allow access to contacts in your phone’s settings. Keeper only reads them, and they stay on this phone."
         >
-          <Button title="Open settings" onPress={openSettings} />
+          <Button title="Open settings" onPress={() => void openSystemSettings(store)} />
           <Button title="Try again" variant="secondary" onPress={onRetry} />
           <Button title="Import a file instead" variant="plain" onPress={onChooseFile} />
         </StatusView>

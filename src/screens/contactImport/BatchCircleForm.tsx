@@ -1,10 +1,11 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
+import { TextField } from '../../components/fields/TextField';
 import { useSheetCloseGuard } from '../../components/overlays/sheetContext';
-import { TextField } from '../../components/TextField';
 import { type Circle, findCircleByName, MAX_CIRCLE_NAME_LENGTH } from '../../domain/circles/circle';
 import { getCircleNameError } from '../../domain/circles/getCircleNameError';
 
@@ -22,15 +23,19 @@ export function BatchCircleForm({
 }: BatchCircleFormProps): ReactElement {
   const savedNewName =
     circleName === null || findCircleByName(circles, circleName) ? '' : circleName;
-  const [newName, setNewName] = useState(savedNewName);
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const error = getCircleNameError(newName, []);
-  useSheetCloseGuard(newName !== savedNewName);
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: { newName: savedNewName },
+  });
+  const { field, fieldState } = useController({
+    control,
+    name: 'newName',
+    rules: { validate: (newName) => getCircleNameError(newName, []) ?? true },
+  });
+  useSheetCloseGuard(formState.isDirty);
 
-  function saveNewName(): void {
-    if (error) setIsSubmitted(true);
-    else onSave(findCircleByName(circles, newName)?.name ?? newName.trim());
-  }
+  const submitForm = handleSubmit(({ newName }) =>
+    onSave(findCircleByName(circles, newName)?.name ?? newName.trim()),
+  );
 
   return (
     <>
@@ -55,14 +60,14 @@ export function BatchCircleForm({
       <TextField
         label="New circle"
         placeholder="University"
-        value={newName}
-        onChangeText={setNewName}
+        value={field.value}
+        onChangeText={field.onChange}
         characterLimit={MAX_CIRCLE_NAME_LENGTH}
-        error={isSubmitted && error ? error : undefined}
+        error={fieldState.error?.message}
         enterKeyHint="done"
-        onSubmitEditing={saveNewName}
+        onSubmitEditing={() => void submitForm()}
       />
-      <Button title="Use new circle" variant="tonal" onPress={saveNewName} />
+      <Button title="Use new circle" variant="tonal" onPress={() => void submitForm()} />
     </>
   );
 }

@@ -3,16 +3,20 @@ import Columns3 from 'lucide-react-native/icons/columns-3';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
 
+import { IntervalForm } from '../../components/fields/IntervalForm';
 import { BADGE_DIVIDER_INSET } from '../../components/IconBadge';
-import { ListGroup } from '../../components/ListGroup';
+import { LinkRow } from '../../components/lists/LinkRow';
+import { ListGroup } from '../../components/lists/ListGroup';
 import { Sheet } from '../../components/overlays/Sheet';
+import { Text } from '../../components/Text';
 import type { CsvColumn } from '../../domain/contactImport/csvColumn';
 import type { ImportBatch } from '../../domain/contactMatching/importBatch';
-import { formatContactInterval } from '../../domain/formatting/durations';
+import {
+  formatOwnInterval,
+  INHERITED_INTERVAL_TITLE,
+} from '../../domain/formatting/formatOwnInterval';
 import { useStoreState } from '../../store/storeContext';
-import { SettingsLinkRow } from '../settings/SettingsLinkRow';
 import { BatchCircleForm } from './BatchCircleForm';
-import { BatchIntervalForm, INHERITED_INTERVAL_TITLE } from './BatchIntervalForm';
 
 interface BatchOptionsProps {
   batch: ImportBatch;
@@ -39,22 +43,22 @@ export function BatchOptions({
   return (
     <>
       <ListGroup dividerInset={BADGE_DIVIDER_INSET}>
-        <SettingsLinkRow
+        <LinkRow
           icon={Users}
           tint="purple"
           title="Add to a circle"
           subtitle={batch.circleName ?? 'Optional'}
           onPress={() => setOpenSheet('circle')}
         />
-        <SettingsLinkRow
+        <LinkRow
           icon={Bell}
           tint="yellow"
           title="Keep in touch"
-          subtitle={describeInterval(batch.interval)}
+          subtitle={formatOwnInterval(batch.interval)}
           onPress={() => setOpenSheet('interval')}
         />
         {columns && (
-          <SettingsLinkRow
+          <LinkRow
             icon={Columns3}
             tint="teal"
             title="Columns"
@@ -71,19 +75,17 @@ export function BatchOptions({
         />
       </Sheet>
       <Sheet isOpen={openSheet === 'interval'} title="Keep in touch" onClose={closeSheet}>
-        <BatchIntervalForm
-          savedInterval={batch.interval}
+        <Text variant="secondary">
+          How often Keeper suggests reaching out to the new people. Their birthdays show either way.
+        </Text>
+        <IntervalForm
+          initialValue={batch.interval}
+          inheritTitle={INHERITED_INTERVAL_TITLE}
           onSave={(interval) => saveFields({ interval })}
         />
       </Sheet>
     </>
   );
-}
-
-function describeInterval(interval: ImportBatch['interval']): string {
-  const { contactIntervalDays: days, isContactReminderDisabled } = interval;
-  if (days === null && !isContactReminderDisabled) return INHERITED_INTERVAL_TITLE;
-  return formatContactInterval(days);
 }
 
 function describeColumns(columns: readonly CsvColumn[]): string {

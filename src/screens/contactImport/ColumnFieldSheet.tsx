@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { ListRow } from '../../components/ListRow';
+import { ChoiceRow } from '../../components/lists/ChoiceRow';
 import { Sheet } from '../../components/overlays/Sheet';
 import { SheetList } from '../../components/overlays/SheetList';
-import { SelectionMark } from '../../components/SelectionMark';
 import {
   CSV_FIELD_LABELS,
   type CsvColumn,
@@ -37,11 +36,9 @@ export function ColumnFieldSheet({
       <SheetList
         data={FIELD_OPTIONS}
         renderItem={({ item: { field } }) => (
-          <ListRow
-            role="radio"
-            aria-checked={field === column?.field}
+          <ChoiceRow
+            isSelected={field === column?.field}
             title={getFieldLabel(field)}
-            trailing={<SelectionMark isSelected={field === column?.field} />}
             onPress={() => onSelect(field)}
           />
         )}

@@ -2,11 +2,11 @@ import Info from 'lucide-react-native/icons/info';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
-import { LargeTitle } from '../../components/LargeTitle';
+import { BottomBar } from '../../components/layout/BottomBar';
+import { LargeTitle } from '../../components/layout/LargeTitle';
+import { createListSection, SectionedList } from '../../components/lists/SectionedList';
 import { Notice } from '../../components/Notice';
-import { createListSection, SectionedList } from '../../components/SectionedList';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import type { CsvColumn, CsvMapping } from '../../domain/contactImport/csvColumn';
 import { spacing } from '../../theme/metrics';

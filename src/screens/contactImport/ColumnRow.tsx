@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ListRow } from '../../components/ListRow';
+import { ListRow } from '../../components/lists/ListRow';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import {
@@ -9,6 +9,7 @@ import {
   type CsvColumn,
   type CsvField,
 } from '../../domain/contactImport/csvColumn';
+import { joinLabels } from '../../domain/formatting/joinLabels';
 import { spacing } from '../../theme/metrics';
 import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 
@@ -38,7 +39,7 @@ export function ColumnRow({ column, onPress }: ColumnRowProps): ReactElement {
       onPress={onPress}
     >
       <Text variant="secondary" numberOfLines={1}>
-        {sampleValues.join(' · ')}
+        {joinLabels(...sampleValues)}
       </Text>
       {isStacked && tag}
     </ListRow>

@@ -1,10 +1,9 @@
 import BookUser from 'lucide-react-native/icons/book-user';
 import type { ReactElement } from 'react';
 
-import { FailureStep } from '../../components/FailureStep';
-import { ProgressStep } from '../../components/ProgressStep';
-import { Screen } from '../../components/Screen';
-import type { ScreenProps } from '../routes';
+import { Screen } from '../../components/layout/Screen';
+import { FailureStep } from '../../components/tasks/FailureStep';
+import { ProgressStep } from '../../components/tasks/ProgressStep';
 import { AccessDeniedStep } from './AccessDeniedStep';
 import { ColumnMappingStep } from './ColumnMappingStep';
 import { DateOrderStep } from './DateOrderStep';
@@ -14,7 +13,7 @@ import { SourceStep } from './SourceStep';
 import { StepFrame } from './StepFrame';
 import { useImportSource } from './useImportSource';
 
-export function ContactImportScreen(_props: ScreenProps<'ContactImport'>): ReactElement {
+export function ContactImportScreen(): ReactElement {
   const flow = useImportSource();
   const { step, restart } = flow;
 

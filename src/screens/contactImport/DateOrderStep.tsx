@@ -1,9 +1,9 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { ScrollContent } from '../../components/ScrollContent';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
 import { StatusView } from '../../components/StatusView';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import type { DateOrder, DateOrderQuestion } from '../../domain/contactImport/contactFileResult';

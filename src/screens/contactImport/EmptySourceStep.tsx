@@ -1,8 +1,8 @@
 import UserSearch from 'lucide-react-native/icons/user-search';
 import type { ReactElement } from 'react';
 
-import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
+import { BottomBar } from '../../components/layout/BottomBar';
 import { StatusView } from '../../components/StatusView';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import type { ImportReviewProps } from './ImportReview';

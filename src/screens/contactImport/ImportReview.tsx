@@ -1,11 +1,11 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactElement, useState } from 'react';
 
-import { FailureStep } from '../../components/FailureStep';
 import { DiscardChangesDialog } from '../../components/overlays/DiscardChangesDialog';
-import { ProgressStep } from '../../components/ProgressStep';
+import { FailureStep } from '../../components/tasks/FailureStep';
+import { ProgressStep } from '../../components/tasks/ProgressStep';
+import { useCancellableTask } from '../../components/tasks/useCancellableTask';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { useCancellableTask } from '../../components/useCancellableTask';
 import type { CsvMapping } from '../../domain/contactImport/csvColumn';
 import { DEFAULT_IMPORT_BATCH } from '../../domain/contactMatching/importBatch';
 import { findDuplicates } from '../../domain/duplicates/findDuplicates';

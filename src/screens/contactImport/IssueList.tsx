@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ListRow } from '../../components/ListRow';
-import { ScrollContent } from '../../components/ScrollContent';
-import { createListSection, SectionedList } from '../../components/SectionedList';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { ListRow } from '../../components/lists/ListRow';
+import { createListSection, SectionedList } from '../../components/lists/SectionedList';
 import type { ImportIssue } from '../../domain/contactImport/importedContact';
 import { spacing } from '../../theme/metrics';
 

@@ -3,11 +3,11 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
-import { SearchField } from '../../components/SearchField';
+import { SearchField } from '../../components/fields/SearchField';
+import { BottomBar } from '../../components/layout/BottomBar';
+import { useScreenContentStyle } from '../../components/layout/useScreenContentStyle';
 import { StatusView } from '../../components/StatusView';
-import { useScreenContentStyle } from '../../components/useScreenContentStyle';
 import { type ImportEntry, searchEntries } from '../../domain/contactMatching/importEntry';
 import { formatPersonCount } from '../../domain/formatting/formatCount';
 import { spacing } from '../../theme/metrics';

@@ -1,14 +1,14 @@
 import { memo, type ReactElement } from 'react';
 
 import { Avatar } from '../../components/Avatar';
-import { AVATAR_DIVIDER_INSET, ListGroupItem } from '../../components/ListGroupItem';
-import { ListRow } from '../../components/ListRow';
+import { ChoiceRow } from '../../components/lists/ChoiceRow';
+import { AVATAR_DIVIDER_INSET, ListGroupItem } from '../../components/lists/ListGroupItem';
 import { useLocale } from '../../components/localeContext';
-import { SelectionMark } from '../../components/SelectionMark';
 import { Text } from '../../components/Text';
 import { hasNewDetails } from '../../domain/contactMatching/hasNewDetails';
 import type { ImportEntry } from '../../domain/contactMatching/importEntry';
 import type { AppData } from '../../domain/data/appData';
+import { joinWithCommas } from '../../domain/formatting/joinLabels';
 import { useAppData } from '../../store/storeContext';
 import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import { formatIdentityDetails } from '../duplicates/formatIdentityDetails';
@@ -35,14 +35,13 @@ export const PreviewRow = memo(function PreviewRow(props: PreviewRowProps): Reac
       isLast={isLast}
       dividerInset={hasAvatar ? AVATAR_DIVIDER_INSET : undefined}
     >
-      <ListRow
+      <ChoiceRow
         role="checkbox"
-        aria-checked={isSelected}
+        isSelected={isSelected}
         title={card.name}
         subtitle={details}
-        label={[card.name, details, status].filter(Boolean).join(', ')}
+        label={joinWithCommas(card.name, details, status)}
         leading={hasAvatar && <Avatar person={avatarPerson} />}
-        trailing={<SelectionMark isSelected={isSelected} />}
         onPress={() => onToggle(entry.id)}
       >
         {status ? (
@@ -50,7 +49,7 @@ export const PreviewRow = memo(function PreviewRow(props: PreviewRowProps): Reac
             {status}
           </Text>
         ) : null}
-      </ListRow>
+      </ChoiceRow>
     </ListGroupItem>
   );
 });

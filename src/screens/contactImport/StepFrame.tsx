@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
-import { TopBar } from '../../components/TopBar';
+import { TopBar } from '../../components/layout/TopBar';
 
 interface StepFrameProps {
   /** `null` for a step whose content starts with a `LargeTitle`. */
@@ -25,7 +25,7 @@ export function StepFrame({
 
   return (
     <>
-      <TopBar title={title} onBack={onBack ?? (() => navigation.goBack())} />
+      <TopBar title={title} onBack={onBack ?? navigation.goBack} />
       {children}
     </>
   );

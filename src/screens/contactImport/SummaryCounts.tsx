@@ -7,8 +7,8 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 
 import { BADGE_DIVIDER_INSET, IconBadge } from '../../components/IconBadge';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
 import { formatCount } from '../../domain/formatting/formatCount';
 import type { ImportSummary } from '../../store/contactImport/importContacts';
 

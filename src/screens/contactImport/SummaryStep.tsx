@@ -6,10 +6,10 @@ import Merge from 'lucide-react-native/icons/merge';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactElement, useState } from 'react';
 
-import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
+import { BottomBar } from '../../components/layout/BottomBar';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { Notice } from '../../components/Notice';
-import { ScrollContent } from '../../components/ScrollContent';
 import { StatusView } from '../../components/StatusView';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import type { ImportBatch } from '../../domain/contactMatching/importBatch';

@@ -1,4 +1,4 @@
-import type { Failure } from '../../components/FailureStep';
+import type { Failure } from '../../components/tasks/FailureStep';
 import type { DateOrderQuestion } from '../../domain/contactImport/contactFileResult';
 import type { CsvColumn } from '../../domain/contactImport/csvColumn';
 import type { ImportPreview } from '../../store/contactImport/importPreview';

@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 
 import type { ImportEntry } from '../../domain/contactMatching/importEntry';
+import { toggleSetItem } from '../../domain/data/toggleSetItem';
 
 export interface EntrySelection {
   selectedIds: ReadonlySet<string>;
@@ -18,11 +19,7 @@ export function useEntrySelection(allEntries: readonly ImportEntry[]): EntrySele
 
   const toggleEntry = useCallback((entryId: string) => {
     setHasToggledEntry(true);
-    setSelectedIds((previousIds) => {
-      const ids = new Set(previousIds);
-      if (!ids.delete(entryId)) ids.add(entryId);
-      return ids;
-    });
+    setSelectedIds((ids) => toggleSetItem(ids, entryId));
   }, []);
 
   return {

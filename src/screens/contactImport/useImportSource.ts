@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { useCancellableTask } from '../../components/useCancellableTask';
+import { useCancellableTask } from '../../components/tasks/useCancellableTask';
 import {
   formatFileTooLargeMessage,
   MAX_CONTACT_FILE_BYTE_COUNT,

@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
+import { ChoiceRow } from '../../components/lists/ChoiceRow';
+import { ListGroup } from '../../components/lists/ListGroup';
 import { type Locale, useLocale } from '../../components/localeContext';
-import { SelectionMark } from '../../components/SelectionMark';
 import { Text } from '../../components/Text';
 import {
   isTextField,
   type MergeChoice,
   type MergeField,
 } from '../../domain/duplicates/mergeFields';
-import { formatContactInterval } from '../../domain/formatting/durations';
+import { formatOwnInterval } from '../../domain/formatting/formatOwnInterval';
+import { joinWithCommas } from '../../domain/formatting/joinLabels';
 import type { Person } from '../../domain/people/person';
 import { spacing } from '../../theme/metrics';
 import { formatShortBirthday } from './formatIdentityDetails';
@@ -54,14 +54,12 @@ export function MergeFieldChoice({
     const title = person ? (formatValue(field, person, locale) ?? profileTitle) : 'Keep both';
     const text = person && isTextField(field) ? person[field] : null;
     return (
-      <ListRow
-        role="radio"
-        aria-checked={option === choice}
+      <ChoiceRow
+        isSelected={option === choice}
         title={title}
         subtitle={text}
         label={`${label}: ${text ?? title}`}
         leading={person && field === 'photo' && <Avatar person={person} size={56} />}
-        trailing={<SelectionMark isSelected={option === choice} />}
         onPress={() => onChange(option)}
       />
     );
@@ -91,12 +89,9 @@ function formatValue(field: MergeField, person: Person, locale: Locale): string 
     case 'birthday':
       return formatShortBirthday(person, locale);
     case 'location':
-      return [person.city, person.country].filter(Boolean).join(', ');
+      return joinWithCommas(person.city, person.country);
     case 'interval':
-      if (person.isContactReminderDisabled) return formatContactInterval(null);
-      return person.contactIntervalDays
-        ? formatContactInterval(person.contactIntervalDays)
-        : 'Circle or default';
+      return formatOwnInterval(person);
     case 'status':
       if (person.isDeceased) return person.isArchived ? 'Has died, archived' : 'Has died';
       return person.isArchived ? 'Archived' : 'Not archived';

@@ -2,12 +2,12 @@ import Merge from 'lucide-react-native/icons/merge';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { LargeTitle } from '../../components/LargeTitle';
-import { ScrollContent } from '../../components/ScrollContent';
-import { Section } from '../../components/Section';
+import { BottomBar } from '../../components/layout/BottomBar';
+import { LargeTitle } from '../../components/layout/LargeTitle';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { Section } from '../../components/layout/Section';
 import {
   getDefaultChoice,
   listMergeConflicts,

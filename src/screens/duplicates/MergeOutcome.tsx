@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { Card } from '../../components/Card';
 import { ChipGroup } from '../../components/ChipGroup';
+import { Section } from '../../components/layout/Section';
 import { Notice } from '../../components/Notice';
-import { Section } from '../../components/Section';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { getMoments } from '../../domain/data/appData';

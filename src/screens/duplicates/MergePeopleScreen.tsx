@@ -1,9 +1,9 @@
 import UserX from 'lucide-react-native/icons/user-x';
 import { type ReactElement, useState } from 'react';
 
-import { MissingRecordScreen } from '../../components/MissingRecordScreen';
-import { Screen } from '../../components/Screen';
-import { TopBar } from '../../components/TopBar';
+import { MissingRecordScreen } from '../../components/layout/MissingRecordScreen';
+import { Screen } from '../../components/layout/Screen';
+import { TopBar } from '../../components/layout/TopBar';
 import type { MergeChoices } from '../../domain/duplicates/mergeFields';
 import { mergePeople } from '../../store/actions/mergePeople';
 import { useStore, useStoreState } from '../../store/storeContext';
@@ -16,13 +16,12 @@ export function MergePeopleScreen({ navigation, route }: ScreenProps<'MergePeopl
   const people = useStoreState(({ data }) => data.people);
   const [first, second] = personIds.map((personId) => people.get(personId));
   const [isMerged, setIsMerged] = useState(false);
-  const goBack = (): void => navigation.goBack();
 
   function mergeAndClose(choices: MergeChoices): void {
     setIsMerged(true);
     mergePeople(store, personIds, choices);
     store.services.haptics.playFeedback('success');
-    goBack();
+    navigation.goBack();
   }
 
   if (!first || !second) {
@@ -32,14 +31,14 @@ export function MergePeopleScreen({ navigation, route }: ScreenProps<'MergePeopl
         title="Nothing to merge"
         message="One of these people is no longer in Keeper."
         isClosing={isMerged}
-        onBack={goBack}
+        onBack={navigation.goBack}
       />
     );
   }
 
   return (
     <Screen>
-      <TopBar onBack={goBack} />
+      <TopBar onBack={navigation.goBack} />
       <MergeForm first={first} second={second} onMerge={mergeAndClose} />
     </Screen>
   );

@@ -6,6 +6,7 @@ import { useLocale } from '../../components/localeContext';
 import { Text } from '../../components/Text';
 import { getMoments } from '../../domain/data/appData';
 import { formatCount } from '../../domain/formatting/formatCount';
+import { joinLabels } from '../../domain/formatting/joinLabels';
 import type { Person } from '../../domain/people/person';
 import { useStoreState } from '../../store/storeContext';
 import { spacing } from '../../theme/metrics';
@@ -15,16 +16,16 @@ import { formatIdentityDetails } from './formatIdentityDetails';
 export function PersonSummary({ person }: { person: Person }): ReactElement {
   const momentCount = useStoreState(({ data }) => getMoments(data, person.id).length);
   const hasAvatar = !useIsNarrowLayout();
-  const details = [
+  const details = joinLabels(
     formatIdentityDetails(person, useLocale()),
     momentCount > 0 && formatCount(momentCount, 'moment'),
-  ].filter(Boolean);
+  );
   return (
     <View style={styles.row}>
       {hasAvatar && <Avatar person={person} />}
       <View style={styles.text}>
         <Text variant="bodyStrong">{person.name}</Text>
-        {details.length > 0 && <Text variant="secondary">{details.join(' · ')}</Text>}
+        {details !== '' && <Text variant="secondary">{details}</Text>}
       </View>
     </View>
   );

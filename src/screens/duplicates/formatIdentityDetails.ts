@@ -1,7 +1,7 @@
 import type { IdentityFields } from '../../domain/contactMatching/identity';
 import { createCalendarDate } from '../../domain/dates/calendarDate';
 import type { DateFormatter } from '../../domain/formatting/createDateFormatter';
-import { joinLabels } from '../locations/locationLabels';
+import { joinLabels } from '../../domain/formatting/joinLabels';
 
 /** Stands in for an unknown birth year. It has a 29 February. */
 const LEAP_YEAR = 2000;

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 
 import { type DuplicatePair, findDuplicates } from '../../domain/duplicates/findDuplicates';
-import { TaskCancelledError } from '../../domain/tasks/taskRunner';
+import { ignoreCancellation } from '../../domain/tasks/taskRunner';
 import { useStoreState } from '../../store/storeContext';
 
 interface DuplicateSearch {
@@ -26,9 +26,7 @@ export function useDuplicatePairs(): DuplicateSearch {
       setFraction((previous) => Math.max(previous, Math.floor(exactFraction * 10) / 10));
     findDuplicates(people, { signal: controller.signal, onProgress }).then(
       setFoundPairs,
-      (error) => {
-        if (!(error instanceof TaskCancelledError)) throw error;
-      },
+      ignoreCancellation,
     );
     return () => controller.abort();
   }, [people, isFocused]);

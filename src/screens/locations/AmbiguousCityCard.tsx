@@ -6,7 +6,7 @@ import { CardLabel } from '../../components/CardLabel';
 import { Text } from '../../components/Text';
 import { type LocationText, resolveLocation } from '../../domain/locations/resolveLocation';
 import { type CitySuggestion, createCitySuggestion } from '../../domain/locations/suggestLocations';
-import { SuggestionChips } from './SuggestionChips';
+import { LocationChips } from './fields/LocationChips';
 import { useLocationGroups } from './useLocationGroups';
 
 interface AmbiguousCityCardProps {
@@ -31,7 +31,7 @@ export function AmbiguousCityCard({
       <Text variant="secondary" color="text">
         {message}
       </Text>
-      <SuggestionChips
+      <LocationChips
         suggestions={candidates.map((city) => createCitySuggestion(city, groups))}
         getLabel={({ cityName, countryName }) =>
           country ? cityName : `${cityName}, ${countryName}`

@@ -16,8 +16,8 @@ import { resolveTimeZone } from '../../domain/timeZones/resolveTimeZone';
 import { useStoreState } from '../../store/storeContext';
 import { spacing } from '../../theme/metrics';
 import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
-import { useHomeCity } from './useHomeCity';
-import { useLocalTime } from './useLocalTime';
+import { useLocalTime } from '../timeZones/useLocalTime';
+import { useHomeCity } from './homeCity/useHomeCity';
 
 /** The local time and the distance from home, each when it is known and differs from the user's. */
 export function CityFacts({ location }: { location: LocationText }): ReactElement | null {
@@ -25,7 +25,7 @@ export function CityFacts({ location }: { location: LocationText }): ReactElemen
   const isNarrow = useIsNarrowLayout();
   const localTime = useLocalTime(resolveTimeZone(location));
   const home = useHomeCity();
-  const homeName = useStoreState((state) => state.data.settings.homeCity);
+  const homeName = useStoreState(({ data }) => data.settings.homeCity);
   const { city } = resolveLocation(location);
   const distanceKm = home && city && city !== home ? getDistanceKm(home, city) : null;
   if (localTime === null && distanceKm === null) return null;

@@ -1,7 +1,7 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 
-import { MissingRecordScreen } from '../../components/MissingRecordScreen';
+import { MissingRecordScreen } from '../../components/layout/MissingRecordScreen';
 
 /** Replaces a city or country whose last person has moved, or was archived or deleted. */
 export function EmptyLocationScreen({ onBack }: { onBack: () => void }): ReactElement {

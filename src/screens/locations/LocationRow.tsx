@@ -2,9 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AvatarStack } from '../../components/AvatarStack';
-import { ListRow } from '../../components/ListRow';
+import { ListRow } from '../../components/lists/ListRow';
 import { Text } from '../../components/Text';
 import { formatPersonCount } from '../../domain/formatting/formatCount';
+import { joinWithCommas } from '../../domain/formatting/joinLabels';
 import type { Person } from '../../domain/people/person';
 import { useIsLargeText } from '../../theme/useIsLargeText';
 import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
@@ -37,7 +38,7 @@ export function LocationRow({
     <ListRow
       title={name}
       subtitle={detail}
-      label={[name, personCountText, detail].filter(Boolean).join(', ')}
+      label={joinWithCommas(name, personCountText, detail)}
       leading={leading}
       trailing={
         !isLargeText && (

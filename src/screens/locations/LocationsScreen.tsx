@@ -1,15 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { TabTitle } from '../../components/layout/TabTitle';
+import {
+  createListSection,
+  type ListCell,
+  SectionedList,
+} from '../../components/lists/SectionedList';
 import { useLocale } from '../../components/localeContext';
-import { Screen } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
-import { createListSection, SectionedList } from '../../components/SectionedList';
 import { StatusView } from '../../components/StatusView';
-import { TabTitle } from '../../components/TabTitle';
 import {
   type CountryGroup,
   NO_CITY_KEY,
@@ -19,6 +24,8 @@ import { getCountryDistanceKm, sortByDistance } from '../../domain/locations/hom
 import { spacing } from '../../theme/metrics';
 import { TripsOverview } from '../trips/TripsOverview';
 import { CountryBadge } from './CountryBadge';
+import { useDistanceSort } from './homeCity/useDistanceSort';
+import { useHomeCity } from './homeCity/useHomeCity';
 import {
   formatCityNames,
   formatHomeDistance,
@@ -26,8 +33,6 @@ import {
   NO_LOCATIONS_MESSAGE,
 } from './locationLabels';
 import { LocationRow } from './LocationRow';
-import { useDistanceSort } from './useDistanceSort';
-import { useHomeCity } from './useHomeCity';
 import { useLocationGroups } from './useLocationGroups';
 
 /** The Places tab. */
@@ -36,6 +41,8 @@ export function LocationsScreen(): ReactElement {
   const { distanceUnit } = useLocale();
   const groups = useLocationGroups();
   const home = useHomeCity();
+  const listRef = useRef<FlashListRef<ListCell>>(null);
+  useScrollToTop(listRef);
   const { isSortedByDistance, sortAction, homeCitySheet } = useDistanceSort();
   const hasLocations = groups.some(({ key }) => key !== NO_LOCATION_KEY);
   const getDistanceKm = (group: CountryGroup): number | null => getCountryDistanceKm(home, group);
@@ -109,7 +116,7 @@ export function LocationsScreen(): ReactElement {
       {groups.length === 0 ? (
         <ScrollContent>{header}</ScrollContent>
       ) : (
-        <SectionedList header={header} sections={[countries]} />
+        <SectionedList ref={listRef} header={header} sections={[countries]} />
       )}
       {homeCitySheet}
     </Screen>

@@ -1,11 +1,13 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { type ReactElement, useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
 import * as v from 'valibot';
 
 import { Button } from '../../components/Button';
+import { TextField } from '../../components/fields/TextField';
 import { Sheet } from '../../components/overlays/Sheet';
 import { useSheetCloseGuard } from '../../components/overlays/sheetContext';
 import { Text } from '../../components/Text';
-import { TextField } from '../../components/TextField';
 import {
   createRequiredTextSchema,
   MAX_LOCATION_NAME_LENGTH,
@@ -44,15 +46,16 @@ export function RenameLocationButton({
 }
 
 function RenameForm({ fieldLabel, name, onRename }: RenameLocationProps): ReactElement {
-  const [text, setText] = useState(name);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
-  const result = v.safeParse(createRequiredTextSchema(fieldLabel, MAX_LOCATION_NAME_LENGTH), text);
-  useSheetCloseGuard(text !== name);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: valibotResolver(
+      v.object({ name: createRequiredTextSchema(fieldLabel, MAX_LOCATION_NAME_LENGTH) }),
+    ),
+    defaultValues: { name },
+  });
+  const { field, fieldState } = useController({ control, name: 'name' });
+  useSheetCloseGuard(formState.isDirty);
 
-  function submitForm(): void {
-    setHasSubmitted(true);
-    if (result.success) onRename(result.output);
-  }
+  const submitForm = handleSubmit((values) => onRename(values.name));
 
   return (
     <>
@@ -61,18 +64,18 @@ function RenameForm({ fieldLabel, name, onRename }: RenameLocationProps): ReactE
       </Text>
       <TextField
         label={fieldLabel}
-        value={text}
-        error={hasSubmitted ? result.issues?.[0].message : undefined}
+        value={field.value}
+        error={fieldState.error?.message}
         characterLimit={MAX_LOCATION_NAME_LENGTH}
         autoCapitalize="words"
         autoCorrect={false}
         autoFocus
         selectTextOnFocus
         enterKeyHint="done"
-        onChangeText={setText}
-        onSubmitEditing={submitForm}
+        onChangeText={field.onChange}
+        onSubmitEditing={() => void submitForm()}
       />
-      <Button title="Rename for everyone" onPress={submitForm} />
+      <Button title="Rename for everyone" onPress={() => void submitForm()} />
     </>
   );
 }

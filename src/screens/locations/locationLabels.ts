@@ -12,22 +12,6 @@ export const NO_LOCATIONS_MESSAGE = "Add a city to someone's profile to see them
 /** What fits on one line of a country's row. */
 const MAX_CITY_LIST_LENGTH = 16;
 
-/** Hebrew, Arabic and the scripts between them in Unicode. */
-const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF]/;
-const LEFT_TO_RIGHT_MARK = '\u200E';
-
-/** Joins the parts that are present with a middle dot. */
-export function joinLabels(...parts: (string | null | false | undefined)[]): string {
-  return parts.flatMap((part) => (part ? isolateDirection(part) : [])).join(' · ');
-}
-
-/** Stops right-to-left `text` from reordering the words and numbers beside it. */
-function isolateDirection(text: string): string {
-  return RIGHT_TO_LEFT_PATTERN.test(text)
-    ? `${LEFT_TO_RIGHT_MARK}${text}${LEFT_TO_RIGHT_MARK}`
-    : text;
-}
-
 /** "128 people in 31 cities and 14 countries". People without a location are not counted. */
 export function formatLocationSummary(groups: readonly CountryGroup[]): string {
   const locatedGroups = groups.filter(({ key }) => key !== NO_LOCATION_KEY);

@@ -3,5 +3,5 @@ import type { CountryGroup } from '../../domain/locations/groupPeopleByLocation'
 import { useStoreState } from '../../store/storeContext';
 
 export function useLocationGroups(): readonly CountryGroup[] {
-  return getLocationGroups(useStoreState((state) => state.data.people));
+  return getLocationGroups(useStoreState(({ data }) => data.people));
 }

@@ -4,10 +4,10 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 
 import { DateChips } from '../../components/calendar/DateChips';
+import { TextField } from '../../components/fields/TextField';
 import { useSheetCloseGuard } from '../../components/overlays/sheetContext';
 import { SheetFormActions } from '../../components/overlays/SheetFormActions';
 import { Text } from '../../components/Text';
-import { TextField } from '../../components/TextField';
 import { addDays } from '../../domain/dates/calendarDate';
 import { formatPersonCount } from '../../domain/formatting/formatCount';
 import { MAX_MOMENT_TITLE_LENGTH, type Moment, momentSchema } from '../../domain/moments/moment';

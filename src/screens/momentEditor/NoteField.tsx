@@ -1,8 +1,8 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { type ReactElement, useState } from 'react';
 
-import { PickerField } from '../../components/PickerField';
-import { TextField } from '../../components/TextField';
+import { PickerField } from '../../components/fields/PickerField';
+import { TextField } from '../../components/fields/TextField';
 import { MAX_MOMENT_NOTE_LENGTH } from '../../domain/moments/moment';
 
 const PLACEHOLDER = 'Note (optional)';

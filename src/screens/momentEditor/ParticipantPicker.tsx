@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
-import { ListRow } from '../../components/ListRow';
+import { SearchField } from '../../components/fields/SearchField';
+import { ChoiceRow } from '../../components/lists/ChoiceRow';
 import { SheetList } from '../../components/overlays/SheetList';
-import { SearchField } from '../../components/SearchField';
-import { SelectionMark } from '../../components/SelectionMark';
 import { StatusView } from '../../components/StatusView';
 import { Text } from '../../components/Text';
+import { toggleSetItem } from '../../domain/data/toggleSetItem';
 import { formatPersonCount } from '../../domain/formatting/formatCount';
 import { sortPeopleByName } from '../../domain/people/sortPeopleByName';
 import { searchPeople } from '../../domain/search/searchPeople';
@@ -28,7 +28,7 @@ export function ParticipantPicker({
   onChange,
   onDone,
 }: ParticipantPickerProps): ReactElement {
-  const people = useStoreState((state) => state.data.people);
+  const people = useStoreState(({ data }) => data.people);
   const [query, setQuery] = useState('');
   const [initialIds] = useState(() => new Set(initialPersonIds));
   const [selectedIds, setSelectedIds] = useState(initialIds);
@@ -43,8 +43,7 @@ export function ParticipantPicker({
   }, [people, query, initialIds]);
 
   function togglePerson(personId: string): void {
-    const nextIds = new Set(selectedIds);
-    if (!nextIds.delete(personId)) nextIds.add(personId);
+    const nextIds = toggleSetItem(selectedIds, personId);
     setSelectedIds(nextIds);
     onChange([...nextIds]);
   }
@@ -63,13 +62,12 @@ export function ParticipantPicker({
         keyExtractor={({ id }) => id}
         keyboardDismissMode="on-drag"
         renderItem={({ item: person }) => (
-          <ListRow
+          <ChoiceRow
             role="checkbox"
-            aria-checked={selectedIds.has(person.id)}
+            isSelected={selectedIds.has(person.id)}
             title={person.name}
             subtitle={person.city}
             leading={<Avatar person={person} size={40} />}
-            trailing={<SelectionMark isSelected={selectedIds.has(person.id)} />}
             onPress={() => togglePerson(person.id)}
           />
         )}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AvatarStack } from '../../components/AvatarStack';
 import { Button } from '../../components/Button';
-import { FieldFrame } from '../../components/FieldFrame';
+import { FieldFrame } from '../../components/fields/FieldFrame';
 import { Sheet } from '../../components/overlays/Sheet';
 import { Text } from '../../components/Text';
 import { describeParticipants } from '../../domain/timeline/describeParticipants';
@@ -23,7 +23,7 @@ export function ParticipantsField({
   onChange,
   error,
 }: ParticipantsFieldProps): ReactElement {
-  const people = useStoreState((state) => state.data.people);
+  const people = useStoreState(({ data }) => data.people);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const participants = personIds.flatMap((personId) => people.get(personId) ?? []);
   const closePicker = (): void => setIsPickerOpen(false);

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/layout/Section';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
 import { useLocale } from '../../components/localeContext';
 import { Sheet } from '../../components/overlays/Sheet';
-import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { formatCount } from '../../domain/formatting/formatCount';
@@ -23,7 +23,7 @@ const ADVANCE_NOTICE_CHOICES = ADVANCE_NOTICE_OPTIONS.map((value) => ({
 export function DigestOptions(): ReactElement {
   const store = useStore();
   const { formatTime } = useLocale();
-  const settings = useStoreState((state) => state.data.settings);
+  const settings = useStoreState(({ data }) => data.settings);
   const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
   const { hour, minute } = parseDigestTime(settings.digestTime);
   const timeText = formatTime(hour, minute);

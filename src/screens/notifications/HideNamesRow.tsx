@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { SwitchRow } from '../../components/SwitchRow';
+import { SwitchRow } from '../../components/lists/SwitchRow';
 import { updateSettings } from '../../store/actions/settings';
 import { useStore, useStoreState } from '../../store/storeContext';
 
 export function HideNamesRow(): ReactElement {
   const store = useStore();
-  const isOn = useStoreState((state) => state.data.settings.areNotificationNamesHidden);
+  const isOn = useStoreState(({ data }) => data.settings.areNotificationNamesHidden);
   return (
     <SwitchRow
       title="Hide names"

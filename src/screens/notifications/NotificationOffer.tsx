@@ -1,14 +1,14 @@
 import { type ReactElement, useCallback, useState } from 'react';
 
 import { Button } from '../../components/Button';
-import { ListGroup } from '../../components/ListGroup';
+import { ListGroup } from '../../components/lists/ListGroup';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { Sheet } from '../../components/overlays/Sheet';
 import { Text } from '../../components/Text';
+import { openSystemSettings } from '../../store/actions/openSystemSettings';
 import {
   declineNotifications,
   markNotificationsOffered,
-  openNotificationSystemSettings,
   requestNotificationPermission,
 } from '../../store/notifications/notificationActions';
 import { useStore } from '../../store/storeContext';
@@ -60,7 +60,7 @@ export function NotificationOffer(): ReactElement {
         confirmTitle="Open settings"
         cancelTitle="Not now"
         onClose={() => setStep('hidden')}
-        onConfirm={() => void openNotificationSystemSettings(store)}
+        onConfirm={() => void openSystemSettings(store)}
       />
     </>
   );

@@ -18,7 +18,7 @@ const ANONYMOUS_EXAMPLE = { title: '1 birthday today', body: '1 person to catch 
 export function NotificationPreview(): ReactElement {
   const styles = useStyles();
   const { formatTime } = useLocale();
-  const settings = useStoreState((state) => state.data.settings);
+  const settings = useStoreState(({ data }) => data.settings);
   const { hour, minute } = parseDigestTime(settings.digestTime);
   const { title, body } = settings.areNotificationNamesHidden ? ANONYMOUS_EXAMPLE : NAMED_EXAMPLE;
   return (

@@ -3,12 +3,12 @@ import { type ReactElement, useEffect } from 'react';
 import { useSnapshot } from 'valtio';
 
 import { Button } from '../../components/Button';
-import { LargeTitle } from '../../components/LargeTitle';
-import { ListGroup } from '../../components/ListGroup';
-import { Screen } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
-import { SwitchRow } from '../../components/SwitchRow';
-import { TopBar } from '../../components/TopBar';
+import { LargeTitle } from '../../components/layout/LargeTitle';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { TopBar } from '../../components/layout/TopBar';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { SwitchRow } from '../../components/lists/SwitchRow';
 import { updateSettings } from '../../store/actions/settings';
 import { sendTestNotification } from '../../store/notifications/notificationActions';
 import { getNotificationState } from '../../store/notifications/notificationState';
@@ -23,7 +23,7 @@ export function NotificationSettingsScreen({
   navigation,
 }: ScreenProps<'NotificationSettings'>): ReactElement {
   const store = useStore();
-  const isEnabled = useStoreState((state) => state.data.settings.isDigestEnabled);
+  const isEnabled = useStoreState(({ data }) => data.settings.isDigestEnabled);
   const status = useSnapshot(getNotificationState(store).status);
 
   // The status on this screen must not wait for the delayed synchronization.

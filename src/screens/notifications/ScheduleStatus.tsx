@@ -7,10 +7,8 @@ import { Platform } from 'react-native';
 
 import { useLocale } from '../../components/localeContext';
 import { Notice } from '../../components/Notice';
-import {
-  openNotificationSystemSettings,
-  requestNotificationPermission,
-} from '../../store/notifications/notificationActions';
+import { openSystemSettings } from '../../store/actions/openSystemSettings';
+import { requestNotificationPermission } from '../../store/notifications/notificationActions';
 import type {
   NotificationStatus,
   ScheduleSummary,
@@ -61,7 +59,7 @@ export function ScheduleStatus({ status }: { status: NotificationStatus }): Reac
         message="To get reminders, allow notifications for Keeper in your phone’s settings."
         action={{
           title: 'Open settings',
-          onPress: () => void openNotificationSystemSettings(store),
+          onPress: () => void openSystemSettings(store),
         }}
       />
     );

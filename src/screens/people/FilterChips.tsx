@@ -10,7 +10,7 @@ import type { PeopleFilter } from '../../domain/people/filterPeople';
 import { sortPeopleByName } from '../../domain/people/sortPeopleByName';
 import { useStoreState } from '../../store/storeContext';
 import { spacing } from '../../theme/metrics';
-import { LocationFilterSheet } from '../locations/LocationFilterSheet';
+import { LocationFilterSheet } from './LocationFilterSheet';
 
 interface FilterChipsProps extends Omit<PeopleFilter, 'query'> {
   onChange: (values: Partial<PeopleFilter>) => void;
@@ -22,8 +22,8 @@ export const FilterChips = memo(function FilterChips({
   isArchivedOnly,
   onChange,
 }: FilterChipsProps): ReactElement {
-  const circles = useStoreState((state) => state.data.circles);
-  const people = useStoreState((state) => state.data.people);
+  const circles = useStoreState(({ data }) => data.circles);
+  const people = useStoreState(({ data }) => data.people);
   const hasArchivedPeople = useMemo(
     () => sortPeopleByName(people).some((person) => person.isArchived),
     [people],

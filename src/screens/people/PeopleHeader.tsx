@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { TabTitle } from '../../components/TabTitle';
+import { TabTitle } from '../../components/layout/TabTitle';
 import { formatPersonCount } from '../../domain/formatting/formatCount';
 import type { FilteredPeople } from '../../domain/people/filterPeople';
 import { spacing } from '../../theme/metrics';

@@ -35,11 +35,11 @@ export const PeopleList = memo(function PeopleList({
   onPressPerson,
   onLongPressPerson,
 }: PeopleListProps): ReactElement {
-  const list = useRef<FlashListRef<Item>>(null);
-  const circles = useStoreState((state) => state.data.circles);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const circles = useStoreState(({ data }) => data.circles);
   const terms = useMemo(() => parseSearchTerms(filter.query), [filter.query]);
-  useScrollToTop(list);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
+  useScrollToTop(listRef);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
 
   const renderItem = useCallback(
     ({ item }: ListRenderItemInfo<Item>) =>
@@ -60,14 +60,14 @@ export const PeopleList = memo(function PeopleList({
     [circles, terms, selectedIds, onPressPerson, onLongPressPerson],
   );
   const scrollToIndex = useCallback(
-    (index: number) => void list.current?.scrollToIndex({ index, animated: false }),
+    (index: number) => void listRef.current?.scrollToIndex({ index, animated: false }),
     [],
   );
 
   return (
     <View style={styles.container}>
       <FlashList
-        ref={list}
+        ref={listRef}
         data={result.items}
         renderItem={renderItem}
         keyExtractor={getItemKey}

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useDeferredValue, useMemo } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { Screen } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
-import { SearchField } from '../../components/SearchField';
+import { SearchField } from '../../components/fields/SearchField';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { filterPeople } from '../../domain/people/filterPeople';
 import { useStoreState } from '../../store/storeContext';
 import { spacing } from '../../theme/metrics';
@@ -20,7 +20,7 @@ import { useSearchScope } from './useSearchScope';
 
 export function PeopleScreen(): ReactElement {
   const navigation = useNavigation();
-  const people = useStoreState((state) => state.data.people);
+  const people = useStoreState(({ data }) => data.people);
   const [filter, updateFilter] = usePeopleFilter();
   // The field and the chips respond first, and the list follows.
   const listFilter = useDeferredValue(filter);

@@ -1,15 +1,15 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
 import { ColorDot } from '../../components/ColorDot';
 import { SelectionMark } from '../../components/SelectionMark';
 import { Touchable } from '../../components/Touchable';
 import type { Circle } from '../../domain/circles/circle';
+import { joinWithCommas } from '../../domain/formatting/joinLabels';
 import type { Person } from '../../domain/people/person';
 import { findMatchExcerpt } from '../../domain/search/findMatchExcerpt';
 import { spacing } from '../../theme/metrics';
-import { createStylesHook } from '../../theme/theme';
 import { ALPHABET_INDEX_WIDTH } from './AlphabetIndex';
 import { HighlightedText } from './HighlightedText';
 
@@ -34,15 +34,16 @@ export const PersonListRow = memo(function PersonListRow({
   onPress,
   onLongPress,
 }: PersonListRowProps): ReactElement {
-  const styles = useStyles();
   const excerpt = terms.length > 0 ? findMatchExcerpt(person, terms) : null;
   const detail = excerpt?.text ?? person.city ?? person.country ?? '';
   const archivedPrefix = person.isArchived ? `Archived${detail && ' · '}` : '';
   const prefix = archivedPrefix + (excerpt?.label ? `${excerpt.label}: ` : '');
   const personCircles = circles.filter(({ id }) => person.circleIds.includes(id));
-  const label = [person.name, prefix + detail, ...personCircles.map(({ name }) => name)]
-    .filter(Boolean)
-    .join(', ');
+  const label = joinWithCommas(
+    person.name,
+    prefix + detail,
+    ...personCircles.map(({ name }) => name),
+  );
 
   return (
     <Touchable
@@ -77,7 +78,7 @@ export const PersonListRow = memo(function PersonListRow({
   );
 });
 
-const useStyles = createStylesHook(() => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -88,4 +89,4 @@ const useStyles = createStylesHook(() => ({
   },
   text: { flex: 1, gap: 1 },
   dots: { flexDirection: 'row', gap: spacing.xs },
-}));
+});

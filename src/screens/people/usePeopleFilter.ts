@@ -5,7 +5,7 @@ import { useStoreState } from '../../store/storeContext';
 
 /** Holds the People tab's filter. A circle stops filtering once it is deleted. */
 export function usePeopleFilter(): [PeopleFilter, (values: Partial<PeopleFilter>) => void] {
-  const circles = useStoreState((state) => state.data.circles);
+  const circles = useStoreState(({ data }) => data.circles);
   const [chosenFilter, setChosenFilter] = useState(NO_PEOPLE_FILTER);
   const circleIds = useMemo(
     () => chosenFilter.circleIds.filter((id) => circles.some((circle) => circle.id === id)),

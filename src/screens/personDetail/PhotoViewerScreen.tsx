@@ -3,11 +3,11 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '../../components/Button';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { TopBar } from '../../components/layout/TopBar';
 import { usePhotoUri } from '../../components/photoUriContext';
-import { Screen } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
 import { StatusView } from '../../components/StatusView';
-import { TopBar } from '../../components/TopBar';
 import { useStoreState } from '../../store/storeContext';
 import { ThemeContext, THEMES } from '../../theme/theme';
 import type { ScreenProps } from '../routes';
@@ -24,7 +24,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
     <ThemeContext value={THEMES.dark}>
       <StatusBar style="light" />
       <Screen>
-        <TopBar backButton="close" title={person?.name} onBack={() => navigation.goBack()} />
+        <TopBar backButton="close" title={person?.name} onBack={navigation.goBack} />
         {person && uri !== null && !hasLoadFailed ? (
           <ZoomablePhoto
             uri={uri}

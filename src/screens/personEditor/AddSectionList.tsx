@@ -3,9 +3,9 @@ import { memo, type ReactElement } from 'react';
 
 import { Icon } from '../../components/Icon';
 import { BADGE_DIVIDER_INSET, IconBadge } from '../../components/IconBadge';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { Section } from '../../components/Section';
+import { Section } from '../../components/layout/Section';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
 import { EDITOR_SECTIONS, type EditorSection } from './editorSections';
 
 interface AddSectionListProps {

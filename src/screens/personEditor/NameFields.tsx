@@ -1,12 +1,12 @@
 import { type ReactElement, useRef } from 'react';
 import type { TextInputInstance } from 'react-native';
 
-import { TextField } from '../../components/TextField';
+import { TextField } from '../../components/fields/TextField';
 import { PERSON_LIMITS } from '../../domain/people/personLimits';
 import type { SectionProps } from './sections/sectionProps';
 
 export function NameFields({ form, errors, onChange, autoFocus }: SectionProps): ReactElement {
-  const nicknameInput = useRef<TextInputInstance>(null);
+  const nicknameInputRef = useRef<TextInputInstance>(null);
   return (
     <>
       <TextField
@@ -21,10 +21,10 @@ export function NameFields({ form, errors, onChange, autoFocus }: SectionProps):
         autoCorrect={false}
         enterKeyHint="next"
         submitBehavior="submit"
-        onSubmitEditing={() => nicknameInput.current?.focus()}
+        onSubmitEditing={() => nicknameInputRef.current?.focus()}
       />
       <TextField
-        ref={nicknameInput}
+        ref={nicknameInputRef}
         label="Nickname"
         placeholder="Optional"
         value={form.nickname}

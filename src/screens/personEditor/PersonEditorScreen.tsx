@@ -3,12 +3,12 @@ import { type ComponentRef, type ReactElement, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { FormContent } from '../../components/FormContent';
+import { FormContent } from '../../components/layout/FormContent';
+import { Screen } from '../../components/layout/Screen';
+import { Section } from '../../components/layout/Section';
+import { TopBar } from '../../components/layout/TopBar';
 import { Notice } from '../../components/Notice';
 import { DiscardChangesDialog } from '../../components/overlays/DiscardChangesDialog';
-import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
-import { TopBar } from '../../components/TopBar';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { savePerson } from '../../store/actions/people';
 import { discardDraft, saveDraft } from '../../store/drafts/personDrafts';
@@ -35,8 +35,8 @@ export function PersonEditorScreen({
   // A tapped card opens only its own section.
   const [isSingleSection, setIsSingleSection] = useState(route.params.section !== undefined);
   const [isClosing, setIsClosing] = useState(false);
-  const scrollView = useRef<ComponentRef<typeof FormContent>>(null);
-  const sectionOffsets = useRef(new Map<string, number>());
+  const scrollViewRef = useRef<ComponentRef<typeof FormContent>>(null);
+  const sectionOffsetsRef = useRef(new Map<string, number>());
 
   useDraftAutosave(personId, editor.hasChanges ? form : null, !isClosing);
   const discardGuard = useDiscardGuard(editor.hasChanges, () => {
@@ -50,12 +50,12 @@ export function PersonEditorScreen({
   });
 
   function revealErrors(errorPaths: string[]): void {
-    const faultySection = shownSections.find((section) => hasSectionError(section, errorPaths));
-    const isNameFaulty = errorPaths.includes('name') || errorPaths.includes('nickname');
-    const offset = isNameFaulty ? 0 : sectionOffsets.current.get(faultySection?.name ?? '');
-    if (isNameFaulty || faultySection !== requestedSection) setIsSingleSection(false);
+    const invalidSection = shownSections.find((section) => hasSectionError(section, errorPaths));
+    const isNameInvalid = errorPaths.includes('name') || errorPaths.includes('nickname');
+    const offset = isNameInvalid ? 0 : sectionOffsetsRef.current.get(invalidSection?.name ?? '');
+    if (isNameInvalid || invalidSection !== requestedSection) setIsSingleSection(false);
     Keyboard.dismiss();
-    scrollView.current?.scrollTo({ y: offset ?? 0 });
+    scrollViewRef.current?.scrollTo({ y: offset ?? 0 });
     store.services.haptics.playFeedback('warning');
   }
 
@@ -88,7 +88,7 @@ export function PersonEditorScreen({
           onPress={saveForm}
         />
       </TopBar>
-      <FormContent ref={scrollView}>
+      <FormContent ref={scrollViewRef}>
         {isRestored && (
           <Notice
             icon={History}
@@ -113,7 +113,7 @@ export function PersonEditorScreen({
               key={section.name}
               style={styles.section}
               onLayout={({ nativeEvent }) =>
-                sectionOffsets.current.set(section.name, nativeEvent.layout.y)
+                sectionOffsetsRef.current.set(section.name, nativeEvent.layout.y)
               }
             >
               <Section title={section.title}>

@@ -13,6 +13,7 @@ import { ActionSheet, type SheetAction } from '../../components/overlays/ActionS
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { openSystemSettings } from '../../store/actions/openSystemSettings';
 import { useStore } from '../../store/storeContext';
 import { spacing } from '../../theme/metrics';
 import { getTintNameForId } from '../../theme/tints';
@@ -20,7 +21,7 @@ import type { PhotoPicking, PhotoStatus } from './usePhotoPicking';
 
 const AVATAR_SIZE = 88;
 
-const PROBLEM_MESSAGES: Partial<Record<PhotoStatus, string>> = {
+const ERROR_MESSAGES: Partial<Record<PhotoStatus, string>> = {
   cameraDenied: 'Keeper isn’t allowed to use the camera. You can still save without a photo.',
   galleryDenied: 'Keeper isn’t allowed to open your photos. You can still save without a photo.',
   failed: 'That photo couldn’t be added. Try another one, or free up some space.',
@@ -33,12 +34,12 @@ interface PhotoFieldProps {
 }
 
 export function PhotoField({ person, picking, onRemove }: PhotoFieldProps): ReactElement {
-  const { linkOpener } = useStore().services;
+  const store = useStore();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { status, pickPhoto } = picking;
-  const problemMessage = PROBLEM_MESSAGES[status];
+  const errorMessage = ERROR_MESSAGES[status];
   const title = person.photoUri ? 'Change photo' : 'Add photo';
-  useAnnouncement(problemMessage);
+  useAnnouncement(errorMessage);
 
   const actions: SheetAction[] = [
     { title: 'Choose from gallery', icon: ImageIcon, onPress: () => pickPhoto('gallery') },
@@ -64,14 +65,14 @@ export function PhotoField({ person, picking, onRemove }: PhotoFieldProps): Reac
           {status === 'saving' ? 'Adding photo…' : title}
         </Text>
       </Touchable>
-      {problemMessage && (
+      {errorMessage && (
         <Notice
           icon={status === 'cameraDenied' ? CameraOff : ImageOff}
-          message={problemMessage}
+          message={errorMessage}
           action={
             status === 'failed'
               ? undefined
-              : { title: 'Open settings', onPress: () => linkOpener.openSettings() }
+              : { title: 'Open settings', onPress: () => void openSystemSettings(store) }
           }
         />
       )}

@@ -5,10 +5,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '../../components/Button';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { Section } from '../../components/layout/Section';
 import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
-import { Section } from '../../components/Section';
 import { StatusView } from '../../components/StatusView';
 import type { Snapshot } from '../../store/snapshots/snapshot';
 import { useStoreState } from '../../store/storeContext';

@@ -2,8 +2,8 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '../../components/Button';
-import { Screen } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StatusView } from '../../components/StatusView';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useStoreState } from '../../store/storeContext';

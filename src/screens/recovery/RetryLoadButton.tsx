@@ -23,7 +23,11 @@ export function RetryLoadButton(): ReactElement {
 
   return (
     <>
-      <Button title="Try again" isDisabled={status === 'loading'} onPress={retryLoad} />
+      <Button
+        title="Try again"
+        isDisabled={status === 'loading'}
+        onPress={() => void retryLoad()}
+      />
       {status === 'failed' && (
         <Text variant="secondary" color="warning" role="alert" isCentered>
           {FAILURE_MESSAGE}

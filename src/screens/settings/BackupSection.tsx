@@ -6,15 +6,15 @@ import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactElement } from 'react';
 
 import { BADGE_DIVIDER_INSET } from '../../components/IconBadge';
-import { ListGroup } from '../../components/ListGroup';
+import { Section } from '../../components/layout/Section';
+import { LinkRow } from '../../components/lists/LinkRow';
+import { ListGroup } from '../../components/lists/ListGroup';
 import { type Locale, useLocale } from '../../components/localeContext';
 import { Notice } from '../../components/Notice';
-import { Section } from '../../components/Section';
 import { type CalendarDate, toCalendarDate } from '../../domain/dates/calendarDate';
 import { formatPersonCount } from '../../domain/formatting/formatCount';
 import type { ExportRecord } from '../../domain/settings/deviceState';
 import { useStoreState, useToday } from '../../store/storeContext';
-import { SettingsLinkRow } from './SettingsLinkRow';
 
 export function BackupSection(): ReactElement {
   const navigation = useNavigation();
@@ -31,21 +31,21 @@ export function BackupSection(): ReactElement {
         message="It’s left out of your phone’s cloud backup too. To change phones, export a backup and import it on the new one."
       />
       <ListGroup dividerInset={BADGE_DIVIDER_INSET}>
-        <SettingsLinkRow
+        <LinkRow
           icon={Archive}
           tint="green"
           title="Export backup"
           subtitle={lastExport ? describeExport(lastExport, today, locale) : 'No backup yet'}
           onPress={() => navigation.navigate('BackupExport')}
         />
-        <SettingsLinkRow
+        <LinkRow
           icon={ArchiveRestore}
           tint="green"
           title="Import backup"
           subtitle="Merge, or replace all data"
           onPress={() => navigation.navigate('BackupImport')}
         />
-        <SettingsLinkRow
+        <LinkRow
           icon={History}
           tint="green"
           title="Snapshots"

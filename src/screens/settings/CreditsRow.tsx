@@ -2,9 +2,9 @@ import Heart from 'lucide-react-native/icons/heart';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { LinkRow } from '../../components/lists/LinkRow';
 import { Sheet } from '../../components/overlays/Sheet';
 import { Text } from '../../components/Text';
-import { SettingsLinkRow } from './SettingsLinkRow';
 
 const CREDITS = [
   { title: 'Cities and time zones', text: 'city-timezones by Kevin Roberts, MIT License.' },
@@ -23,7 +23,7 @@ export function CreditsRow(): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <SettingsLinkRow icon={Heart} tint="teal" title="Credits" onPress={() => setIsOpen(true)} />
+      <LinkRow icon={Heart} tint="teal" title="Credits" onPress={() => setIsOpen(true)} />
       <Sheet isOpen={isOpen} title="Credits" onClose={() => setIsOpen(false)}>
         {CREDITS.map(({ title, text }) => (
           <View key={title}>

@@ -2,13 +2,13 @@ import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactElement } from 'react';
 
 import { BADGE_DIVIDER_INSET } from '../../components/IconBadge';
-import { ListGroup } from '../../components/ListGroup';
-import { Section } from '../../components/Section';
+import { Section } from '../../components/layout/Section';
+import { ListGroup } from '../../components/lists/ListGroup';
 import { updateSettings } from '../../store/actions/settings';
 import { useStore, useStoreState } from '../../store/storeContext';
-import { HomeCityRow } from '../locations/HomeCityRow';
 import { CreditsRow } from './CreditsRow';
-import { SettingsChoiceRow } from './SettingsChoiceRow';
+import { HomeCityRow } from './HomeCityRow';
+import { SegmentedRow } from './SegmentedRow';
 
 const APPEARANCE_OPTIONS = [
   { value: 'system', title: 'System' },
@@ -23,7 +23,7 @@ export function GeneralSection(): ReactElement {
   return (
     <Section title="General">
       <ListGroup dividerInset={BADGE_DIVIDER_INSET}>
-        <SettingsChoiceRow
+        <SegmentedRow
           icon={SunMoon}
           tint="teal"
           title="Appearance"

@@ -6,11 +6,11 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 
 import { BADGE_DIVIDER_INSET } from '../../components/IconBadge';
-import { ListGroup } from '../../components/ListGroup';
-import { Section } from '../../components/Section';
+import { Section } from '../../components/layout/Section';
+import { LinkRow } from '../../components/lists/LinkRow';
+import { ListGroup } from '../../components/lists/ListGroup';
 import { formatCount } from '../../domain/formatting/formatCount';
 import { useStoreState } from '../../store/storeContext';
-import { SettingsLinkRow } from './SettingsLinkRow';
 
 export function PeopleSection(): ReactElement {
   const navigation = useNavigation();
@@ -19,26 +19,26 @@ export function PeopleSection(): ReactElement {
   return (
     <Section title="Your people">
       <ListGroup dividerInset={BADGE_DIVIDER_INSET}>
-        <SettingsLinkRow
+        <LinkRow
           icon={Users}
           tint="orange"
           title="Circles"
           subtitle={formatCount(circleCount, 'circle')}
           onPress={() => navigation.navigate('Circles')}
         />
-        <SettingsLinkRow
+        <LinkRow
           icon={BookUser}
           tint="orange"
           title="Import contacts"
           onPress={() => navigation.navigate('ContactImport')}
         />
-        <SettingsLinkRow
+        <LinkRow
           icon={Share}
           tint="orange"
           title="Export contacts"
           onPress={() => navigation.navigate('ContactExport')}
         />
-        <SettingsLinkRow
+        <LinkRow
           icon={Merge}
           tint="orange"
           title="Find duplicates"

@@ -4,15 +4,15 @@ import Cake from 'lucide-react-native/icons/cake';
 import type { ReactElement } from 'react';
 
 import { BADGE_DIVIDER_INSET } from '../../components/IconBadge';
-import { ListGroup } from '../../components/ListGroup';
-import { Section } from '../../components/Section';
+import { Section } from '../../components/layout/Section';
+import { LinkRow } from '../../components/lists/LinkRow';
+import { ListGroup } from '../../components/lists/ListGroup';
 import { formatCount } from '../../domain/formatting/formatCount';
 import { UPCOMING_WINDOW_OPTIONS } from '../../domain/settings/settings';
 import { updateSettings } from '../../store/actions/settings';
 import { useStore, useStoreState } from '../../store/storeContext';
 import { DefaultIntervalRow } from './DefaultIntervalRow';
-import { SettingsChoiceRow } from './SettingsChoiceRow';
-import { SettingsLinkRow } from './SettingsLinkRow';
+import { SegmentedRow } from './SegmentedRow';
 
 const WINDOW_OPTIONS = UPCOMING_WINDOW_OPTIONS.map((value) => ({
   value,
@@ -27,7 +27,7 @@ export function RemindersSection(): ReactElement {
   return (
     <Section title="Reminders">
       <ListGroup dividerInset={BADGE_DIVIDER_INSET}>
-        <SettingsLinkRow
+        <LinkRow
           icon={Bell}
           tint="yellow"
           title="Notifications"
@@ -35,7 +35,7 @@ export function RemindersSection(): ReactElement {
           onPress={() => navigation.navigate('NotificationSettings')}
         />
         <DefaultIntervalRow />
-        <SettingsChoiceRow
+        <SegmentedRow
           icon={Cake}
           tint="yellow"
           title="Coming-up window"

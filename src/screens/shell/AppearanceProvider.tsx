@@ -13,7 +13,7 @@ import { ThemeContext, THEMES } from '../../theme/theme';
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactElement {
   const { fileStorage, localization, systemUi } = useStore().services;
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const colorScheme = useStoreState((state) => state.data.settings.colorScheme);
+  const colorScheme = useStoreState(({ data }) => data.settings.colorScheme);
   const theme = THEMES[colorScheme === 'system' ? systemScheme : colorScheme];
 
   useEffect(() => systemUi.setColorScheme(colorScheme), [systemUi, colorScheme]);

@@ -13,12 +13,12 @@ export function NotificationTapHandler(): null {
   const navigation = useNavigation();
   const { openIds, requestCloseAll } = use(OverlayStackContext);
   const hasOverlay = openIds.length > 0;
-  const pendingTap = useRef<{ personId: string | null } | null>(null);
+  const pendingTapRef = useRef<{ personId: string | null } | null>(null);
 
   const openPendingScreen = useEffectEvent(() => {
-    if (!pendingTap.current) return;
-    const { personId } = pendingTap.current;
-    pendingTap.current = null;
+    if (!pendingTapRef.current) return;
+    const { personId } = pendingTapRef.current;
+    pendingTapRef.current = null;
     // The person may have been deleted since the notification was delivered.
     if (personId !== null && state.data.people.has(personId)) {
       navigation.navigate('PersonDetail', { personId });
@@ -28,7 +28,7 @@ export function NotificationTapHandler(): null {
   });
 
   const handleTap = useEffectEvent((personId: string | null) => {
-    pendingTap.current = { personId };
+    pendingTapRef.current = { personId };
     if (hasOverlay) requestCloseAll();
     else openPendingScreen();
   });

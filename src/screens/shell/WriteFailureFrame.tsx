@@ -49,7 +49,7 @@ export function WriteFailureFrame({ children }: { children: ReactNode }): ReactE
             variant="secondary"
             isCompact
             isDisabled={isRetrying}
-            onPress={retryWrite}
+            onPress={() => void retryWrite()}
           />
         </View>
       )}

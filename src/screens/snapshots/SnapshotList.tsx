@@ -4,10 +4,11 @@ import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
 
 import { BADGE_DIVIDER_INSET, IconBadge } from '../../components/IconBadge';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
 import { useLocale } from '../../components/localeContext';
 import { Text } from '../../components/Text';
+import { joinWithCommas } from '../../domain/formatting/joinLabels';
 import type { Snapshot } from '../../store/snapshots/snapshot';
 import { useToday } from '../../store/storeContext';
 import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
@@ -39,7 +40,7 @@ export function SnapshotList({ snapshots, onSelect }: SnapshotListProps): ReactE
             key={snapshot.id}
             title={title}
             subtitle={counts}
-            label={[title, counts, note].filter(Boolean).join(', ')}
+            label={joinWithCommas(title, counts, note)}
             leading={hasBadges && <IconBadge icon={icon} tint={tint} />}
             hasChevron
             onPress={() => onSelect(snapshot)}

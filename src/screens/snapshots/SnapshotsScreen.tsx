@@ -5,12 +5,12 @@ import { type ReactElement, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { LargeTitle } from '../../components/LargeTitle';
+import { LargeTitle } from '../../components/layout/LargeTitle';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { TopBar } from '../../components/layout/TopBar';
 import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
 import { StatusView } from '../../components/StatusView';
-import { TopBar } from '../../components/TopBar';
 import { MAX_DAILY_SNAPSHOT_COUNT } from '../../store/snapshots/pruneSnapshots';
 import type { Snapshot } from '../../store/snapshots/snapshot';
 import { useTheme } from '../../theme/theme';

@@ -2,7 +2,7 @@ import { Children, isValidElement, type ReactElement, type ReactNode } from 'rea
 import { View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 
-import { AVATAR_DIVIDER_INSET } from '../../components/ListGroupItem';
+import { AVATAR_DIVIDER_INSET } from '../../components/lists/ListGroupItem';
 import { MOTION_DURATION_MS, radii } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 import { LAYOUT_TRANSITION } from './layoutTransition';

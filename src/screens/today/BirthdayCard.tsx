@@ -11,11 +11,12 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { getLastContactDate } from '../../domain/contact/contactStatus';
 import { getMoments } from '../../domain/data/appData';
+import { joinLabels } from '../../domain/formatting/joinLabels';
 import type { Person } from '../../domain/people/person';
 import { useStoreState } from '../../store/storeContext';
 import { spacing } from '../../theme/metrics';
 import { useIsLargeText } from '../../theme/useIsLargeText';
-import { usePersonLocalTime } from '../locations/usePersonLocalTime';
+import { usePersonLocalTime } from '../timeZones/usePersonLocalTime';
 import { BirthdayActions } from './BirthdayActions';
 import { Confetti } from './Confetti';
 import { IconLine } from './IconLine';
@@ -38,7 +39,7 @@ export const BirthdayCard = memo(function BirthdayCard({
   );
   const details = [description];
   if (localTime) details.push(`${localTime.timeText} in ${localTime.locationName}`);
-  const giftIdeasText = person.giftIdeas.map(({ title }) => title).join(' · ');
+  const giftIdeasText = joinLabels(...person.giftIdeas.map(({ title }) => title));
 
   return (
     <Card tint="accent" style={styles.card}>
@@ -51,7 +52,7 @@ export const BirthdayCard = memo(function BirthdayCard({
         <Avatar person={person} size={60} ringWidth={3} />
         <View style={!isStacked && styles.text}>
           <Text variant="heading">{person.name}</Text>
-          <Text variant="secondary">{details.join(isStacked ? '\n' : ' · ')}</Text>
+          <Text variant="secondary">{isStacked ? details.join('\n') : joinLabels(...details)}</Text>
         </View>
       </Touchable>
       {giftIdeasText !== '' && (

@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import Animated from 'react-native-reanimated';
 
 import { Button } from '../../components/Button';
-import { Section } from '../../components/Section';
+import { Section } from '../../components/layout/Section';
 import type { RankedList } from '../../domain/today/rankedList';
 import { LAYOUT_TRANSITION } from './layoutTransition';
 

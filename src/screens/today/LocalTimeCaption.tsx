@@ -6,7 +6,7 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme/metrics';
 import { fonts } from '../../theme/typography';
-import type { PersonLocalTime } from '../locations/usePersonLocalTime';
+import type { PersonLocalTime } from '../timeZones/usePersonLocalTime';
 
 /** Hidden from screen readers, so include the time in the row's label. */
 export function LocalTimeCaption({ localTime }: { localTime: PersonLocalTime }): ReactElement {

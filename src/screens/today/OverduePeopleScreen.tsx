@@ -5,12 +5,12 @@ import { LayoutAnimation, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Button } from '../../components/Button';
-import { LargeTitle } from '../../components/LargeTitle';
-import { AVATAR_DIVIDER_INSET, ListGroupItem } from '../../components/ListGroupItem';
-import { Screen } from '../../components/Screen';
+import { LargeTitle } from '../../components/layout/LargeTitle';
+import { Screen } from '../../components/layout/Screen';
+import { TopBar } from '../../components/layout/TopBar';
+import { useScreenContentStyle } from '../../components/layout/useScreenContentStyle';
+import { AVATAR_DIVIDER_INSET, ListGroupItem } from '../../components/lists/ListGroupItem';
 import { StatusView } from '../../components/StatusView';
-import { TopBar } from '../../components/TopBar';
-import { useScreenContentStyle } from '../../components/useScreenContentStyle';
 import { formatPersonCount } from '../../domain/formatting/formatCount';
 import { buildContactLists } from '../../domain/today/buildContactLists';
 import { describeEmptyOverdueList } from '../../domain/today/describeEmptyOverdueList';

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import Animated from 'react-native-reanimated';
 
 import { Button } from '../../components/Button';
+import { Section } from '../../components/layout/Section';
 import { Notice } from '../../components/Notice';
-import { Section } from '../../components/Section';
 import { formatPersonCount } from '../../domain/formatting/formatCount';
 import type { ContactLists } from '../../domain/today/buildContactLists';
 import { describeEmptyOverdueList } from '../../domain/today/describeEmptyOverdueList';

@@ -5,11 +5,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
-import { ListRow, type ListRowProps } from '../../components/ListRow';
+import { ListRow, type ListRowProps } from '../../components/lists/ListRow';
+import { joinWithCommas } from '../../domain/formatting/joinLabels';
 import type { Person } from '../../domain/people/person';
 import { spacing } from '../../theme/metrics';
 import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
-import { usePersonLocalTime } from '../locations/usePersonLocalTime';
+import { usePersonLocalTime } from '../timeZones/usePersonLocalTime';
 import { IconLine } from './IconLine';
 import { LocalTimeCaption } from './LocalTimeCaption';
 
@@ -33,15 +34,18 @@ export function PersonTaskRow({
   const navigation = useNavigation();
   const localTime = usePersonLocalTime(person);
   const isNarrow = useIsNarrowLayout();
-  const labelParts = [person.name, rowProps.subtitle];
-  if (localTime) labelParts.push(`${localTime.timeText} in ${localTime.locationName}`);
-  if (localTime?.isNight) labelParts.push('night there');
+  const label = joinWithCommas(
+    person.name,
+    rowProps.subtitle,
+    localTime && `${localTime.timeText} in ${localTime.locationName}`,
+    localTime?.isNight && 'night there',
+  );
   const hasActionColumn = localTime !== null && isTimeUnderAction && !isNarrow;
   return (
     <ListRow
       {...rowProps}
       title={person.name}
-      label={labelParts.join(', ')}
+      label={label}
       leading={<Avatar person={person} />}
       action={
         hasActionColumn ? (

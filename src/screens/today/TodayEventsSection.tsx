@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ListGroup } from '../../components/ListGroup';
-import { AVATAR_DIVIDER_INSET } from '../../components/ListGroupItem';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { AVATAR_DIVIDER_INSET } from '../../components/lists/ListGroupItem';
 import { describeEvent, isCelebratedBirthday } from '../../domain/events/describeEvent';
 import type { PersonEvent } from '../../domain/events/listEvents';
 import type { RankedList } from '../../domain/today/rankedList';

@@ -1,14 +1,14 @@
 import { type ReactElement, useMemo } from 'react';
 
-import { ListGroup } from '../../components/ListGroup';
-import { AVATAR_DIVIDER_INSET } from '../../components/ListGroupItem';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { AVATAR_DIVIDER_INSET } from '../../components/lists/ListGroupItem';
 import { buildTodayLists } from '../../domain/today/buildTodayLists';
 import { useAppData, useToday } from '../../store/storeContext';
 import { BackupReminderCard } from '../backup/BackupReminderCard';
 import { UpcomingTripCard } from '../trips/UpcomingTripCard';
 import { AnimatedRowGroup } from './AnimatedRowGroup';
 import { CollapsibleSection } from './CollapsibleSection';
-import { FollowUpRow } from './FollowUpRow';
+import { DueFollowUpRow } from './DueFollowUpRow';
 import { MissedBirthdayRow } from './MissedBirthdayRow';
 import { NothingDueView } from './NothingDueView';
 import { OverdueSection } from './OverdueSection';
@@ -44,7 +44,7 @@ export function TodaySections(): ReactElement {
         renderItems={(followUps) => (
           <AnimatedRowGroup>
             {followUps.map(({ key, ...followUp }) => (
-              <FollowUpRow key={key} {...followUp} />
+              <DueFollowUpRow key={key} {...followUp} />
             ))}
           </AnimatedRowGroup>
         )}

@@ -3,16 +3,17 @@ import { memo, type ReactElement } from 'react';
 
 import { Avatar } from '../../components/Avatar';
 import { DateBadge } from '../../components/DateBadge';
-import { ListRow } from '../../components/ListRow';
+import { ListRow } from '../../components/lists/ListRow';
 import { useLocale } from '../../components/localeContext';
 import { Text } from '../../components/Text';
 import { countDaysBetween } from '../../domain/dates/calendarDate';
 import { describeEvent, isCelebratedBirthday } from '../../domain/events/describeEvent';
 import type { PersonEvent } from '../../domain/events/listEvents';
 import { formatDaysUntil } from '../../domain/formatting/durations';
+import { joinWithCommas } from '../../domain/formatting/joinLabels';
 import { useToday } from '../../store/storeContext';
 import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
-import { useEarlyBirthdayNotice } from '../locations/useEarlyBirthdayNotice';
+import { useEarlyBirthdayNotice } from '../timeZones/useEarlyBirthdayNotice';
 
 type UpcomingEventRowProps = Omit<PersonEvent, 'key'>;
 
@@ -27,18 +28,18 @@ export const UpcomingEventRow = memo(function UpcomingEventRow(
   const daysUntilText = formatDaysUntil(countDaysBetween(useToday(), date));
   const earlyBirthdayNotice = useEarlyBirthdayNotice(person);
   const notice = isCelebratedBirthday(event) ? earlyBirthdayNotice : null;
-  const labelParts = [
+  const label = joinWithCommas(
     person.name,
     description,
     daysUntilText,
     formatDate(date, 'dayMonth'),
     notice,
-  ];
+  );
   return (
     <ListRow
       title={person.name}
       subtitle={person.isDeceased ? description : `${description} · ${daysUntilText}`}
-      label={labelParts.filter(Boolean).join(', ')}
+      label={label}
       leading={<DateBadge date={date} />}
       trailing={!isNarrow && <Avatar person={person} size={36} />}
       onPress={() => navigation.navigate('PersonDetail', { personId: person.id })}

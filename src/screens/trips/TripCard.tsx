@@ -9,6 +9,7 @@ import { CardLabel } from '../../components/CardLabel';
 import { useLocale } from '../../components/localeContext';
 import { Text } from '../../components/Text';
 import { formatPersonCount } from '../../domain/formatting/formatCount';
+import { joinLabels } from '../../domain/formatting/joinLabels';
 import { formatTripCountdown, formatTripDates } from '../../domain/trips/formatTripDates';
 import type { Trip } from '../../domain/trips/trip';
 import { useToday } from '../../store/storeContext';
@@ -16,7 +17,6 @@ import { spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { useIsLargeText } from '../../theme/useIsLargeText';
 import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
-import { joinLabels } from '../locations/locationLabels';
 import { usePeopleToSee } from './usePeopleToSee';
 
 /** Features a trip that has not ended. */
@@ -27,7 +27,7 @@ export function TripCard({ trip }: { trip: Trip }): ReactElement {
   const today = useToday();
   const isNarrow = useIsNarrowLayout();
   const isLargeText = useIsLargeText();
-  const people = usePeopleToSee(trip) ?? [];
+  const people = usePeopleToSee(trip);
   const countdown = formatTripCountdown(trip, today);
   const details = [formatTripDates(trip, today, locale)];
   if (people.length > 0) details.push(`${formatPersonCount(people.length)} to see`);

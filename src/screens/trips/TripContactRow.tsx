@@ -6,16 +6,16 @@ import { memo, type ReactElement } from 'react';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
+import { ListRow } from '../../components/lists/ListRow';
 import { useLocale } from '../../components/localeContext';
 import { countDaysBetween } from '../../domain/dates/calendarDate';
 import { formatDaysAgo } from '../../domain/formatting/durations';
+import { joinLabels } from '../../domain/formatting/joinLabels';
 import { formatDistance } from '../../domain/locations/distance';
 import type { TripContact } from '../../domain/trips/planTrip';
 import type { Trip } from '../../domain/trips/trip';
 import { recordTripMeeting } from '../../store/actions/trips';
 import { useStore, useToday } from '../../store/storeContext';
-import { joinLabels } from '../locations/locationLabels';
 
 interface TripContactRowProps {
   trip: Trip;

@@ -1,7 +1,7 @@
 import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useMemo } from 'react';
 
-import { createListSection, SectionedList } from '../../components/SectionedList';
+import { createListSection, SectionedList } from '../../components/lists/SectionedList';
 import { StatusView } from '../../components/StatusView';
 import { planTrip, type TripContact } from '../../domain/trips/planTrip';
 import type { Trip } from '../../domain/trips/trip';

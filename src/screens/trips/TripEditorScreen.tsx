@@ -5,18 +5,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { DateField } from '../../components/calendar/DateField';
-import { FormContent } from '../../components/FormContent';
+import { FormContent } from '../../components/layout/FormContent';
+import { Screen } from '../../components/layout/Screen';
+import { TopBar } from '../../components/layout/TopBar';
 import { DiscardChangesDialog } from '../../components/overlays/DiscardChangesDialog';
-import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { TopBar } from '../../components/TopBar';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { moveTripStart, type TripFields, tripFieldsSchema } from '../../domain/trips/tripFields';
 import { addTrip, updateTrip } from '../../store/actions/trips';
 import { useStore, useStoreState, useToday } from '../../store/storeContext';
 import { spacing } from '../../theme/metrics';
 import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
-import { LocationFields } from '../locations/LocationFields';
+import { LocationFields } from '../locations/fields/LocationFields';
 import type { ScreenProps } from '../routes';
 import { TripPreview } from './TripPreview';
 
@@ -27,7 +27,7 @@ export function TripEditorScreen({ navigation, route }: ScreenProps<'TripEditor'
   const store = useStore();
   const today = useToday();
   const isNarrow = useIsNarrowLayout();
-  const trip = useStoreState((state) => state.data.trips.find(({ id }) => id === params.tripId));
+  const trip = useStoreState(({ data }) => data.trips.find(({ id }) => id === params.tripId));
   const { control, formState, handleSubmit, setValue } = useForm({
     resolver: valibotResolver(tripFieldsSchema),
     defaultValues: {

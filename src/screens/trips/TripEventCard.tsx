@@ -10,11 +10,11 @@ import { DateBadge } from '../../components/DateBadge';
 import { useLocale } from '../../components/localeContext';
 import { Text } from '../../components/Text';
 import type { PersonEvent } from '../../domain/events/listEvents';
+import { joinLabels, joinWithCommas } from '../../domain/formatting/joinLabels';
 import { getShortName } from '../../domain/people/names';
 import { useToday } from '../../store/storeContext';
 import { radii, spacing } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
-import { joinLabels } from '../locations/locationLabels';
 
 /** A birthday or important date during a trip, with what helps to choose a present. */
 export function TripEventCard({ event }: { event: PersonEvent }): ReactElement {
@@ -28,9 +28,12 @@ export function TripEventCard({ event }: { event: PersonEvent }): ReactElement {
   const sizeText = isPast
     ? ''
     : joinLabels(...person.sizes.map(({ label, value }) => `${label}\u00A0${value}`));
-  const label = [title, formatDate(event.date, 'weekdayDayMonth'), giftText, sizeText]
-    .filter(Boolean)
-    .join(', ');
+  const label = joinWithCommas(
+    title,
+    formatDate(event.date, 'weekdayDayMonth'),
+    giftText,
+    sizeText,
+  );
 
   return (
     <Card

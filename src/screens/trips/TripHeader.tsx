@@ -2,9 +2,10 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LargeTitle } from '../../components/LargeTitle';
+import { LargeTitle } from '../../components/layout/LargeTitle';
 import { useLocale } from '../../components/localeContext';
 import { Notice } from '../../components/Notice';
+import { joinLabels } from '../../domain/formatting/joinLabels';
 import { resolveLocation } from '../../domain/locations/resolveLocation';
 import { formatTimeDifference } from '../../domain/timeZones/formatTimeDifference';
 import { formatTripDates } from '../../domain/trips/formatTripDates';
@@ -14,7 +15,6 @@ import { updateTrip } from '../../store/actions/trips';
 import { useStore, useStoreState, useToday } from '../../store/storeContext';
 import { spacing } from '../../theme/metrics';
 import { AmbiguousCityCard } from '../locations/AmbiguousCityCard';
-import { joinLabels } from '../locations/locationLabels';
 
 /** The destination and dates, and an explanation when the destination cannot be located. */
 export function TripHeader({ trip }: { trip: Trip }): ReactElement {

@@ -12,7 +12,7 @@ import { usePeopleToSee } from './usePeopleToSee';
 
 /** Shows who is within reach of the destination being typed, if anyone is. */
 export function TripPreview({ destination }: { destination: LocationText }): ReactElement | null {
-  const people = usePeopleToSee(destination) ?? [];
+  const people = usePeopleToSee(destination);
   const isNarrow = useIsNarrowLayout();
   if (people.length === 0) return null;
   return (

@@ -5,10 +5,10 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { MissingRecordScreen } from '../../components/MissingRecordScreen';
+import { MissingRecordScreen } from '../../components/layout/MissingRecordScreen';
+import { Screen } from '../../components/layout/Screen';
+import { TopBar } from '../../components/layout/TopBar';
 import { ActionSheet } from '../../components/overlays/ActionSheet';
-import { Screen } from '../../components/Screen';
-import { TopBar } from '../../components/TopBar';
 import { deleteTrip } from '../../store/actions/trips';
 import { useStore, useStoreState } from '../../store/storeContext';
 import type { ScreenProps } from '../routes';
@@ -17,7 +17,7 @@ import { TripContent } from './TripContent';
 export function TripScreen({ navigation, route }: ScreenProps<'Trip'>): ReactElement {
   const { tripId } = route.params;
   const store = useStore();
-  const trip = useStoreState((state) => state.data.trips.find(({ id }) => id === tripId));
+  const trip = useStoreState(({ data }) => data.trips.find(({ id }) => id === tripId));
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isDeleted, setIsDeleted] = useState(false);
 

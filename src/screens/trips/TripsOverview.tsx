@@ -4,18 +4,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconBadge } from '../../components/IconBadge';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
+import { joinLabels } from '../../domain/formatting/joinLabels';
 import { listUpcomingTrips } from '../../domain/trips/tripSchedule';
 import { useStoreState, useToday } from '../../store/storeContext';
 import { spacing } from '../../theme/metrics';
-import { joinLabels } from '../locations/locationLabels';
 import { TripCard } from './TripCard';
 
 /** The next trip, and a link to the others when there are any. */
 export function TripsOverview(): ReactElement | null {
   const navigation = useNavigation();
-  const trips = useStoreState((state) => state.data.trips);
+  const trips = useStoreState(({ data }) => data.trips);
   const upcomingTrips = listUpcomingTrips(trips, useToday());
   const [nextTrip] = upcomingTrips;
   const pastCount = trips.length - upcomingTrips.length;

@@ -2,17 +2,17 @@ import Plane from 'lucide-react-native/icons/plane';
 import type { ReactElement } from 'react';
 
 import { AvatarStack } from '../../components/AvatarStack';
-import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { DateBadge } from '../../components/DateBadge';
-import { LargeTitle } from '../../components/LargeTitle';
-import { ListRow } from '../../components/ListRow';
+import { BottomBar } from '../../components/layout/BottomBar';
+import { LargeTitle } from '../../components/layout/LargeTitle';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { TopBar } from '../../components/layout/TopBar';
+import { ListRow } from '../../components/lists/ListRow';
+import { createListSection, SectionedList } from '../../components/lists/SectionedList';
 import { useLocale } from '../../components/localeContext';
-import { Screen } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
-import { createListSection, SectionedList } from '../../components/SectionedList';
 import { StatusView } from '../../components/StatusView';
-import { TopBar } from '../../components/TopBar';
 import { formatTripDates } from '../../domain/trips/formatTripDates';
 import type { Trip } from '../../domain/trips/trip';
 import { listPastTrips, listUpcomingTrips } from '../../domain/trips/tripSchedule';
@@ -22,7 +22,7 @@ import type { ScreenProps } from '../routes';
 import { usePeopleToSee } from './usePeopleToSee';
 
 export function TripsScreen({ navigation }: ScreenProps<'Trips'>): ReactElement {
-  const trips = useStoreState((state) => state.data.trips);
+  const trips = useStoreState(({ data }) => data.trips);
   const today = useToday();
 
   const renderTrip = (trip: Trip): ReactElement => (
@@ -66,7 +66,7 @@ function TripRow({ trip, onPress }: { trip: Trip; onPress: () => void }): ReactE
   const locale = useLocale();
   const today = useToday();
   const isNarrow = useIsNarrowLayout();
-  const people = usePeopleToSee(trip) ?? [];
+  const people = usePeopleToSee(trip);
   return (
     <ListRow
       title={trip.city}

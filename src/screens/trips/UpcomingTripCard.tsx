@@ -6,6 +6,6 @@ import { TripCard } from './TripCard';
 
 /** Shows the next trip on Today, from a week before it until its last day. */
 export function UpcomingTripCard(): ReactElement | null {
-  const trip = useStoreState((state) => findImminentTrip(state.data.trips, state.today));
+  const trip = useStoreState(({ data, today }) => findImminentTrip(data.trips, today));
   return trip ? <TripCard trip={trip} /> : null;
 }

@@ -6,12 +6,12 @@ import { findPeopleAround, listPeopleToSee } from '../../domain/trips/findPeople
 import { useStoreState } from '../../store/storeContext';
 import { useCanResolveLocations } from '../locations/useCanResolveLocations';
 
-/** Returns those who live in or near the destination, or `null` until the dataset may load. */
-export function usePeopleToSee({ city, country }: LocationText): Person[] | null {
-  const people = useStoreState((state) => state.data.people);
+/** Returns those who live in or near the destination. Empty until the dataset may load. */
+export function usePeopleToSee({ city, country }: LocationText): Person[] {
+  const people = useStoreState(({ data }) => data.people);
   const canResolve = useCanResolveLocations();
   return useMemo(
-    () => (canResolve ? listPeopleToSee(findPeopleAround({ city, country }, people)) : null),
+    () => (canResolve ? listPeopleToSee(findPeopleAround({ city, country }, people)) : []),
     [canResolve, city, country, people],
   );
 }

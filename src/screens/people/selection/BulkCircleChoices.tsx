@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { ColorDot } from '../../../components/ColorDot';
-import { ListRow } from '../../../components/ListRow';
+import { ListRow } from '../../../components/lists/ListRow';
+import { SheetRows } from '../../../components/overlays/SheetRows';
 import type { Circle } from '../../../domain/circles/circle';
 import { setCircleMembership } from '../../../store/actions/bulkEdits';
 import { useAppData, useStore } from '../../../store/storeContext';
@@ -30,7 +31,7 @@ export function BulkCircleChoices({ personIds, onDone }: BulkEditProps): ReactEl
   }
 
   return (
-    <View style={styles.rows}>
+    <SheetRows>
       {circles.map((circle) => {
         const memberCount = personIds.filter((id) =>
           people.get(id)?.circleIds.includes(circle.id),
@@ -50,11 +51,10 @@ export function BulkCircleChoices({ personIds, onDone }: BulkEditProps): ReactEl
           />
         );
       })}
-    </View>
+    </SheetRows>
   );
 }
 
 const styles = StyleSheet.create({
-  rows: { marginHorizontal: -spacing.lg },
   buttons: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -32,7 +32,7 @@ const BULK_EDITS = [
 export function SelectionActions({ selectedIds, endSelection }: Selection): ReactElement {
   const store = useStore();
   const navigation = useNavigation();
-  const people = useStoreState((state) => state.data.people);
+  const people = useStoreState(({ data }) => data.people);
   const [openOverlay, setOpenOverlay] = useState<string | null>(null);
   const personIds = useMemo(() => [...(selectedIds ?? [])], [selectedIds]);
   const subject = describePeople(store, personIds);

@@ -3,6 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useAndroidBackButton } from '../../../components/useAndroidBackButton';
+import { toggleSetItem } from '../../../domain/data/toggleSetItem';
 import { useStore, useStoreState } from '../../../store/storeContext';
 
 export interface Selection {
@@ -16,7 +17,7 @@ export interface Selection {
 
 export function useSelection(): Selection {
   const { haptics } = useStore().services;
-  const people = useStoreState((state) => state.data.people);
+  const people = useStoreState(({ data }) => data.people);
   const [chosenIds, setChosenIds] = useState<ReadonlySet<string> | null>(null);
   const selectedIds = useMemo(
     () => chosenIds && new Set([...chosenIds].filter((id) => people.has(id))),
@@ -28,11 +29,7 @@ export function useSelection(): Selection {
       // After a search, the keyboard would cover the selection bar.
       Keyboard.dismiss();
       haptics.playFeedback('selection');
-      setChosenIds((ids) => {
-        const nextIds = new Set(ids);
-        if (!nextIds.delete(personId)) nextIds.add(personId);
-        return nextIds;
-      });
+      setChosenIds((ids) => toggleSetItem(ids, personId));
     },
     [haptics],
   );

@@ -6,12 +6,8 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import type { ContactInterval } from '../../../domain/contact/contactInterval';
 import { getContactStatus } from '../../../domain/contact/contactStatus';
-import { type CalendarDate, countDaysBetween } from '../../../domain/dates/calendarDate';
-import {
-  formatContactInterval,
-  formatDaysAgo,
-  formatDueStatus,
-} from '../../../domain/formatting/durations';
+import { formatContactInterval, formatDueStatus } from '../../../domain/formatting/durations';
+import { formatLastContact } from '../../../domain/formatting/formatLastContact';
 import { getShortName } from '../../../domain/people/names';
 import type { Person } from '../../../domain/people/person';
 import { useAppData, useToday } from '../../../store/storeContext';
@@ -28,8 +24,10 @@ export function ContactStatusCard({ person }: { person: Person }): ReactElement 
   const isOverdue = daysUntilDue !== null && daysUntilDue < 0 && !isSnoozed;
   const headline = daysUntilDue === null ? 'No reminders' : formatDueStatus(daysUntilDue);
 
-  const lines = [describeLastContact(lastContactDate, today)];
-  lines.push(...describeInterval(interval, person));
+  const lines = [
+    lastContactDate ? formatLastContact(lastContactDate, today) : 'No contact noted yet',
+    ...describeInterval(interval, person),
+  ];
   if (isSnoozed && daysUntilDue !== null && person.snoozedUntil !== null) {
     lines.unshift(`Snoozed until ${formatShortDate(person.snoozedUntil, today)}`);
   }
@@ -57,11 +55,6 @@ export function ContactStatusCard({ person }: { person: Person }): ReactElement 
       </View>
     </DetailCard>
   );
-}
-
-function describeLastContact(date: CalendarDate | null, today: CalendarDate): string {
-  if (date === null) return 'No contact noted yet';
-  return `Talked ${formatDaysAgo(Math.max(0, countDaysBetween(date, today)))}`;
 }
 
 /** Returns the lines that state the interval and where it comes from. */

@@ -12,9 +12,8 @@ import type { Moment } from '../../../domain/moments/moment';
 import type { Person } from '../../../domain/people/person';
 import { useToday } from '../../../store/storeContext';
 import { spacing } from '../../../theme/metrics';
-import { useEarlyBirthdayNotice } from '../../locations/useEarlyBirthdayNotice';
+import { useEarlyBirthdayNotice } from '../../timeZones/useEarlyBirthdayNotice';
 import { AddDetailsRow } from './AddDetailsRow';
-import { BirthdayCard } from './BirthdayCard';
 import { CardPair } from './CardPair';
 import { ContactStatusCard } from './ContactStatusCard';
 import { ConversationCard } from './ConversationCard';
@@ -22,6 +21,7 @@ import { DetailCard } from './DetailCard';
 import type { DetailSection } from './detailSections';
 import { GiftIdeasCard } from './GiftIdeasCard';
 import { ImportantDatesCard } from './ImportantDatesCard';
+import { NextBirthdayCard } from './NextBirthdayCard';
 import { useItemEditors } from './useItemEditors';
 import { ValueListCard } from './ValueListCard';
 
@@ -53,11 +53,9 @@ export const DetailsTab = memo(function DetailsTab({
 
   return (
     <View style={styles.cards}>
-      {birthdayNotice !== null && !person.isDeceased && (
-        <Notice icon={Cake} tint="orange" message={birthdayNotice} />
-      )}
+      {birthdayNotice !== null && <Notice icon={Cake} tint="orange" message={birthdayNotice} />}
       <CardPair>
-        {birthday && <BirthdayCard person={person} birthday={birthday} />}
+        {birthday && <NextBirthdayCard person={person} birthday={birthday} />}
         {!person.isDeceased && <ContactStatusCard person={person} />}
       </CardPair>
       <ConversationCard

@@ -4,10 +4,10 @@ import { Controller, useForm } from 'react-hook-form';
 import * as v from 'valibot';
 
 import { DateChips } from '../../../components/calendar/DateChips';
-import { FieldFrame } from '../../../components/FieldFrame';
+import { FieldFrame } from '../../../components/fields/FieldFrame';
+import { TextField } from '../../../components/fields/TextField';
 import { useSheetCloseGuard } from '../../../components/overlays/sheetContext';
 import { SheetFormActions } from '../../../components/overlays/SheetFormActions';
-import { TextField } from '../../../components/TextField';
 import { addDays } from '../../../domain/dates/calendarDate';
 import { type FollowUp, followUpSchema } from '../../../domain/people/person';
 import { PERSON_LIMITS } from '../../../domain/people/personLimits';

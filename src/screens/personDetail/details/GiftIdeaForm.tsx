@@ -5,9 +5,9 @@ import { Controller, useForm } from 'react-hook-form';
 import * as v from 'valibot';
 
 import { Button } from '../../../components/Button';
+import { TextField } from '../../../components/fields/TextField';
 import { useSheetCloseGuard } from '../../../components/overlays/sheetContext';
 import { SheetFormActions } from '../../../components/overlays/SheetFormActions';
-import { TextField } from '../../../components/TextField';
 import { type GiftIdea, giftIdeaSchema } from '../../../domain/people/person';
 import { PERSON_LIMITS } from '../../../domain/people/personLimits';
 import {

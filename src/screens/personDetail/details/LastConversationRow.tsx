@@ -5,6 +5,7 @@ import { CardLabel } from '../../../components/CardLabel';
 import { useLocale } from '../../../components/localeContext';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { joinLabels, joinWithCommas } from '../../../domain/formatting/joinLabels';
 import type { Moment } from '../../../domain/moments/moment';
 import { useToday } from '../../../store/storeContext';
 import { spacing } from '../../../theme/metrics';
@@ -18,15 +19,18 @@ interface LastConversationRowProps {
 
 export function LastConversationRow({ moment, onPress }: LastConversationRowProps): ReactElement {
   const { formatShortDate } = useLocale();
-  const separator = useIsLargeText() ? '\n' : ' · ';
+  const isLargeText = useIsLargeText();
   const captionParts = ['Last conversation', formatShortDate(moment.date, useToday())];
   return (
     <Touchable
-      label={[captionParts.join(' · '), moment.title, moment.note].filter(Boolean).join(', ')}
+      label={joinWithCommas(joinLabels(...captionParts), moment.title, moment.note)}
       accessibilityHint="Edits the moment"
       onPress={onPress}
     >
-      <CardLabel icon={MOMENT_KIND_STYLES[moment.kind].icon} title={captionParts.join(separator)} />
+      <CardLabel
+        icon={MOMENT_KIND_STYLES[moment.kind].icon}
+        title={isLargeText ? captionParts.join('\n') : joinLabels(...captionParts)}
+      />
       <Text style={styles.title}>{moment.title}</Text>
       {moment.note !== null && (
         <Text variant="secondary" numberOfLines={3}>

@@ -5,11 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { joinLabels, joinWithCommas } from '../../../domain/formatting/joinLabels';
 import type { Person } from '../../../domain/people/person';
 import { spacing } from '../../../theme/metrics';
 import { useIsLargeText } from '../../../theme/useIsLargeText';
-import { useDistanceLabel } from '../../locations/useDistanceLabel';
-import { usePersonLocalTime } from '../../locations/usePersonLocalTime';
+import { useDistanceLabel } from '../../locations/homeCity/useDistanceLabel';
+import { usePersonLocalTime } from '../../timeZones/usePersonLocalTime';
 
 interface LocationSummaryProps {
   person: Person;
@@ -20,10 +21,13 @@ interface LocationSummaryProps {
 export function LocationSummary({ person, onPress }: LocationSummaryProps): ReactElement | null {
   const localTime = usePersonLocalTime(person);
   const distanceLabel = useDistanceLabel(person);
-  const separator = useIsLargeText() ? '\n' : ' · ';
-  const locationName = [person.city, person.country].filter(Boolean).join(', ');
+  const isLargeText = useIsLargeText();
+  const locationName = joinWithCommas(person.city, person.country);
   const distanceText = distanceLabel && `${distanceLabel} away`;
-  const locationText = [locationName, distanceText].filter(Boolean).join(separator);
+  const locationText =
+    isLargeText && distanceText
+      ? `${locationName}\n${distanceText}`
+      : joinLabels(locationName, distanceText);
   const timeText = localTime
     ? `${localTime.timeText} there${localTime.isNight ? ' · probably asleep' : ''}`
     : '';
@@ -31,7 +35,7 @@ export function LocationSummary({ person, onPress }: LocationSummaryProps): Reac
 
   return (
     <Touchable
-      label={[locationText, timeText].filter(Boolean).join(', ')}
+      label={joinWithCommas(locationText, timeText)}
       accessibilityHint="Edits the location"
       hitSlop={15}
       onPress={onPress}

@@ -10,8 +10,8 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Avatar } from '../../../components/Avatar';
+import { TOP_BAR_HEIGHT } from '../../../components/layout/TopBar';
 import { Text } from '../../../components/Text';
-import { TOP_BAR_HEIGHT } from '../../../components/TopBar';
 import { Touchable } from '../../../components/Touchable';
 import type { Person } from '../../../domain/people/person';
 import { spacing } from '../../../theme/metrics';

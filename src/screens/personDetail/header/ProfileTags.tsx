@@ -10,7 +10,7 @@ import { getTintNameForColor } from '../../../theme/tints';
 
 /** The person's circles, after any status that sets them apart. */
 export function ProfileTags({ person }: { person: Person }): ReactElement | null {
-  const allCircles = useStoreState((state) => state.data.circles);
+  const allCircles = useStoreState(({ data }) => data.circles);
   const circles = allCircles.filter(({ id }) => person.circleIds.includes(id));
   if (circles.length === 0 && !person.isArchived && !person.isDeceased) return null;
 

@@ -5,8 +5,8 @@ import Animated, { interpolate, type SharedValue, useAnimatedStyle } from 'react
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../../components/Button';
+import { TopBar } from '../../../components/layout/TopBar';
 import { Text } from '../../../components/Text';
-import { TopBar } from '../../../components/TopBar';
 import { getShortName } from '../../../domain/people/names';
 import type { Person } from '../../../domain/people/person';
 import { spacing } from '../../../theme/metrics';
@@ -46,7 +46,7 @@ export function ProfileTopBar({
     <View style={[styles.bar, { paddingTop: top }]}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.background, backgroundStyle]} />
       <TopBar
-        onBack={() => navigation.goBack()}
+        onBack={navigation.goBack}
         title={
           <Animated.View aria-hidden style={[styles.title, titleStyle]}>
             <Text variant="bodyStrong" isCentered numberOfLines={1} maxFontSizeMultiplier={1.4}>

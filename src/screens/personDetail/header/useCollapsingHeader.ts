@@ -3,7 +3,7 @@ import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { TOP_BAR_HEIGHT } from '../../../components/TopBar';
+import { TOP_BAR_HEIGHT } from '../../../components/layout/TopBar';
 
 interface CollapsingHeader {
   scrollOffset: SharedValue<number>;

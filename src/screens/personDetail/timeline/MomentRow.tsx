@@ -5,6 +5,7 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { joinWithCommas } from '../../../domain/formatting/joinLabels';
 import type { Moment } from '../../../domain/moments/moment';
 import { deleteMoment } from '../../../store/actions/moments';
 import { useStore } from '../../../store/storeContext';
@@ -82,7 +83,7 @@ export const MomentRow = memo(function MomentRow({
       )}
     >
       <Touchable
-        label={[moment.title, moment.kind, dateLabel, moment.note].filter(Boolean).join(', ')}
+        label={joinWithCommas(moment.title, moment.kind, dateLabel, moment.note)}
         accessibilityHint="Edits the moment"
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) => {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FieldError } from '../../../components/FieldError';
+import { FieldError } from '../../../components/fields/FieldError';
+import { TextField } from '../../../components/fields/TextField';
 import { useLocale } from '../../../components/localeContext';
-import { TextField } from '../../../components/TextField';
 import { spacing } from '../../../theme/metrics';
 import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 import { MonthField } from './MonthField';

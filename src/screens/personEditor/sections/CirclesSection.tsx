@@ -3,23 +3,18 @@ import { type ReactElement, useState } from 'react';
 
 import { Chip } from '../../../components/Chip';
 import { ChipGroup } from '../../../components/ChipGroup';
-import { FieldFrame } from '../../../components/FieldFrame';
+import { FieldFrame } from '../../../components/fields/FieldFrame';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { toggleItem } from '../../../domain/data/toggleItem';
-import { useStore, useStoreState } from '../../../store/storeContext';
+import { useStoreState } from '../../../store/storeContext';
 import { CircleForm } from '../../circles/CircleForm';
 import type { SectionProps } from './sectionProps';
 
 export function CirclesSection({ form, errors, onChange }: SectionProps): ReactElement {
-  const { state } = useStore();
   const circles = useStoreState(({ data }) => data.circles);
   const [isCreating, setIsCreating] = useState(false);
 
-  function selectNewestCircle(): void {
-    setIsCreating(false);
-    const circle = state.data.circles.at(-1);
-    if (circle) onChange({ circleIds: [...form.circleIds, circle.id] });
-  }
+  const closeSheet = (): void => setIsCreating(false);
 
   return (
     <FieldFrame error={errors.circleIds}>
@@ -36,8 +31,12 @@ export function CirclesSection({ form, errors, onChange }: SectionProps): ReactE
         ))}
         <Chip title="New circle" icon={Plus} onPress={() => setIsCreating(true)} />
       </ChipGroup>
-      <Sheet isOpen={isCreating} title="New circle" onClose={() => setIsCreating(false)}>
-        <CircleForm circle={null} onDone={selectNewestCircle} />
+      <Sheet isOpen={isCreating} title="New circle" onClose={closeSheet}>
+        <CircleForm
+          circle={null}
+          onClose={closeSheet}
+          onAdded={({ id }) => onChange({ circleIds: [...form.circleIds, id] })}
+        />
       </Sheet>
     </FieldFrame>
   );

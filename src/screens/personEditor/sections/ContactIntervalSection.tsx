@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { DateField } from '../../../components/calendar/DateField';
-import { IntervalPicker } from '../../../components/IntervalPicker';
+import { IntervalPicker } from '../../../components/fields/IntervalPicker';
 import { getContactInterval } from '../../../domain/contact/contactInterval';
 import { formatContactInterval } from '../../../domain/formatting/durations';
 import { useAppData, useToday } from '../../../store/storeContext';

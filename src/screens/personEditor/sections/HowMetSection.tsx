@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { TextField } from '../../../components/TextField';
+import { TextField } from '../../../components/fields/TextField';
 import { PERSON_LIMITS } from '../../../domain/people/personLimits';
 import type { SectionProps } from './sectionProps';
 

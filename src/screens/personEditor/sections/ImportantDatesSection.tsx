@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { DateField } from '../../../components/calendar/DateField';
-import { ListGroup } from '../../../components/ListGroup';
-import { SwitchRow } from '../../../components/SwitchRow';
-import { TextField } from '../../../components/TextField';
+import { TextField } from '../../../components/fields/TextField';
+import { ListGroup } from '../../../components/lists/ListGroup';
+import { SwitchRow } from '../../../components/lists/SwitchRow';
 import type { ImportantDate } from '../../../domain/people/person';
 import { PERSON_LIMITS } from '../../../domain/people/personLimits';
 import { useStore, useToday } from '../../../store/storeContext';

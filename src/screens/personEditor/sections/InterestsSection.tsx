@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Chip } from '../../../components/Chip';
 import { ChipGroup } from '../../../components/ChipGroup';
-import { TextField } from '../../../components/TextField';
+import { TextField } from '../../../components/fields/TextField';
 import { PERSON_LIMITS } from '../../../domain/people/personLimits';
 import { addInterests } from '../../../domain/personForm/addInterests';
 import { listKnownInterests, suggestValues } from '../../../domain/personForm/suggestValues';
@@ -18,7 +18,7 @@ export function InterestsSection({
   autoFocus,
 }: SectionProps): ReactElement {
   const { interests, pendingInterest } = form;
-  const knownInterests = useStoreState((state) => listKnownInterests(state.data.people));
+  const knownInterests = useStoreState(({ data }) => listKnownInterests(data.people));
 
   function commitText(text: string): void {
     onChange({ interests: addInterests(interests, text), pendingInterest: '' });

@@ -1,7 +1,7 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, type TextInputInstance, View } from 'react-native';
 
-import { TextField, type TextFieldProps } from '../../../components/TextField';
+import { TextField, type TextFieldProps } from '../../../components/fields/TextField';
 import type { LabeledValue } from '../../../domain/people/person';
 import { PERSON_LIMITS } from '../../../domain/people/personLimits';
 import { suggestValues } from '../../../domain/personForm/suggestValues';
@@ -31,7 +31,7 @@ export function LabeledValueFields({
   onChange,
 }: LabeledValueFieldsProps): ReactElement {
   const isStacked = useIsNarrowLayout();
-  const valueInput = useRef<TextInputInstance>(null);
+  const valueInputRef = useRef<TextInputInstance>(null);
   const [isChoosingLabel, setIsChoosingLabel] = useState(false);
   // A complete label is not a search: it shows the alternatives.
   const typedText = labelOptions.includes(row.label) ? '' : row.label;
@@ -50,12 +50,12 @@ export function LabeledValueFields({
           autoFocus={autoFocus && row.label === ''}
           enterKeyHint="next"
           submitBehavior="submit"
-          onSubmitEditing={() => valueInput.current?.focus()}
+          onSubmitEditing={() => valueInputRef.current?.focus()}
           onFocus={() => setIsChoosingLabel(true)}
           style={!isStacked && styles.label}
         />
         <TextField
-          ref={valueInput}
+          ref={valueInputRef}
           label={rowName}
           isLabelHidden
           value={row.value}
@@ -73,7 +73,7 @@ export function LabeledValueFields({
           suggestions={suggestValues(labelOptions, typedText, [row.label])}
           onSelect={(label) => {
             onChange({ label });
-            valueInput.current?.focus();
+            valueInputRef.current?.focus();
           }}
         />
       )}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { LocationFields } from '../../locations/LocationFields';
-import { TimeZoneField } from '../../locations/TimeZoneField';
+import { LocationFields } from '../../locations/fields/LocationFields';
+import { TimeZoneField } from '../../timeZones/TimeZoneField';
 import type { SectionProps } from './sectionProps';
 
 export function LocationSection({ form, errors, onChange }: SectionProps): ReactElement {

@@ -3,9 +3,9 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { CalendarGrid } from '../../../components/calendar/CalendarGrid';
+import { PickerField } from '../../../components/fields/PickerField';
 import { useLocale } from '../../../components/localeContext';
 import { Sheet } from '../../../components/overlays/Sheet';
-import { PickerField } from '../../../components/PickerField';
 import { createCalendarDate } from '../../../domain/dates/calendarDate';
 
 interface MonthFieldProps {

@@ -4,12 +4,12 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
-import { FieldFrame } from '../../../components/FieldFrame';
+import { FieldFrame } from '../../../components/fields/FieldFrame';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../theme/metrics';
 
-export interface RowControls<Row> {
+interface RowControls<Row> {
   index: number;
   /** Set on a row that the user has just added. */
   isNew: boolean;

@@ -10,7 +10,7 @@ import type { SectionProps } from './sectionProps';
 const COMMON_LABELS = ['Shoe', 'Top', 'Trousers', 'Ring'];
 
 export function SizesSection({ form, errors, onChange, autoFocus }: SectionProps): ReactElement {
-  const knownLabels = useStoreState((state) => listKnownSizeLabels(state.data.people));
+  const knownLabels = useStoreState(({ data }) => listKnownSizeLabels(data.people));
   return (
     <RepeatedRows
       itemName="size"
