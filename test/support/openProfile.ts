@@ -1,5 +1,3 @@
-import { screen } from '@testing-library/react-native';
-
 import type { Moment } from '../../src/domain/moments/moment';
 import type { Person } from '../../src/domain/people/person';
 import { buildMoment, buildPerson } from '../fixtures/records';
@@ -15,11 +13,4 @@ export async function openProfile(fields: Partial<Person> = {}, moments: Partial
   });
   await openPerson(person.name);
   return services;
-}
-
-/** Returns the labels of the timeline's mounted moments, from top to bottom. */
-export function listMomentLabels(): string[] {
-  return screen
-    .queryAllByRole('button', { name: /, (Meeting|Call|Message|Trip|Milestone|Other|Contact), / })
-    .map((row) => row.props.accessibilityLabel);
 }

@@ -3,7 +3,6 @@ import type { Page } from 'playwright-core';
 import { fillField, openPerson, tap } from '../../browser/pageActions';
 import type { Scenario } from '../scenario';
 
-const LARGE_TEXT = { width: 320, fontScale: 2 };
 /** Playwright scrolls the page to reach a control in a sheet that is still sliding in. */
 const SHEET_OPENING_MS = 600;
 const LONG_CITY_NAME =
@@ -25,12 +24,12 @@ export const SCENARIOS: Scenario[] = [
   { name: 'locations-typical', run: (page) => tap(page, 'Places') },
   { name: 'locations-empty', dataset: 'none', run: (page) => tap(page, 'Places') },
   { name: 'locations-many', dataset: 'large', run: (page) => tap(page, 'Places') },
-  { name: 'locations-large-text', ...LARGE_TEXT, run: (page) => tap(page, 'Places') },
+  { name: 'locations-large-text', width: 320, fontScale: 2, run: (page) => tap(page, 'Places') },
   { name: 'locations-narrow', width: 320, run: (page) => tap(page, 'Places') },
   { name: 'locations-by-distance', run: (page) => tap(page, 'Places', 'Sort by distance') },
   { name: 'locations-country', run: (page) => tap(page, 'Places', /^France,/) },
   { name: 'locations-city', run: openLyon },
-  { name: 'locations-city-large-text', ...LARGE_TEXT, run: openLyon },
+  { name: 'locations-city-large-text', width: 320, fontScale: 2, run: openLyon },
   { name: 'locations-city-long-name', run: (page) => renameLyon(page, LONG_CITY_NAME) },
   { name: 'locations-city-arabic', run: (page) => renameLyon(page, 'عمّان') },
   {

@@ -48,8 +48,6 @@ async function zoomPhoto(page: Page): Promise<void> {
   await page.mouse.up();
 }
 
-const LARGE_TEXT = { width: 320, fontScale: 2 };
-
 export const SCENARIOS: Scenario[] = [
   { name: 'person-detail-typical', run: createSteps(FULL_PROFILE_NAME) },
   { name: 'person-detail-collapsed', run: createScrollSteps(2000) },
@@ -60,9 +58,19 @@ export const SCENARIOS: Scenario[] = [
   { name: 'person-detail-archived', run: createSteps('Owen Gallagher') },
   { name: 'person-detail-long-name', width: 320, run: createSteps('Maximiliana') },
   { name: 'person-detail-arabic-name', width: 430, run: createSteps('ليلى حسن') },
-  { name: 'person-detail-large-text', ...LARGE_TEXT, run: createSteps(FULL_PROFILE_NAME) },
-  { name: 'person-detail-large-text-cards', ...LARGE_TEXT, run: createScrollSteps(900) },
-  { name: 'person-detail-large-text-lists', ...LARGE_TEXT, run: createScrollSteps(2050) },
+  {
+    name: 'person-detail-large-text',
+    width: 320,
+    fontScale: 2,
+    run: createSteps(FULL_PROFILE_NAME),
+  },
+  { name: 'person-detail-large-text-cards', width: 320, fontScale: 2, run: createScrollSteps(900) },
+  {
+    name: 'person-detail-large-text-lists',
+    width: 320,
+    fontScale: 2,
+    run: createScrollSteps(2050),
+  },
   { name: 'person-detail-menu', run: createSteps(FULL_PROFILE_NAME, 'More actions') },
   {
     name: 'person-detail-confirm-delete',
@@ -87,7 +95,12 @@ export const SCENARIOS: Scenario[] = [
   { name: 'person-detail-photo-missing', run: createSteps('Dylan Price', 'View photo') },
   { name: 'timeline-typical', run: createScrollSteps(400, 'Timeline') },
   { name: 'timeline-empty', run: createSteps('Quentin', 'Timeline') },
-  { name: 'timeline-large-text', ...LARGE_TEXT, run: createScrollSteps(600, 'Timeline') },
+  {
+    name: 'timeline-large-text',
+    width: 320,
+    fontScale: 2,
+    run: createScrollSteps(600, 'Timeline'),
+  },
   { name: 'timeline-swiped', run: swipeMoment },
   {
     name: 'timeline-deleted',

@@ -3,8 +3,6 @@ import type { Page } from 'playwright-core';
 import { fillField, tap } from '../../browser/pageActions';
 import type { Scenario } from '../scenario';
 
-const LARGE_TEXT = { width: 320, fontScale: 2 };
-
 async function openNextTrip(page: Page): Promise<void> {
   await tap(page, 'Places', /^Next trip/);
 }
@@ -22,7 +20,7 @@ async function saveTrip(page: Page, city: string, country: string): Promise<void
 
 export const SCENARIOS: Scenario[] = [
   { name: 'trip-typical', run: openNextTrip },
-  { name: 'trip-large-text', ...LARGE_TEXT, run: openNextTrip },
+  { name: 'trip-large-text', width: 320, fontScale: 2, run: openNextTrip },
   { name: 'trip-wide', width: 430, run: openNextTrip },
   { name: 'trip-narrow', width: 320, run: openNextTrip },
   {
@@ -61,7 +59,8 @@ export const SCENARIOS: Scenario[] = [
   { name: 'trip-editor-ambiguous-city', run: (page) => enterDestination(page, 'Portland', 'USA') },
   {
     name: 'trip-editor-large-text',
-    ...LARGE_TEXT,
+    width: 320,
+    fontScale: 2,
     run: (page) => enterDestination(page, 'Lyon', 'France'),
   },
   { name: 'trip-editor-errors', run: (page) => tap(page, 'Places', 'Plan a trip', 'Save') },

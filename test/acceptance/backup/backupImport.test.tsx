@@ -5,9 +5,10 @@ import { createFakeJpeg } from '../../fakes/fakePhotos';
 import { createFakeServices } from '../../fakes/fakeServices';
 import { buildBackupText } from '../../fixtures/backupFiles';
 import { buildCircle, buildMoment, buildPerson } from '../../fixtures/records';
+import { readStoredRecords } from '../../support/readStoredRecords';
 import { advanceTime, renderApp } from '../../support/renderApp';
 import { fillField, tap } from '../../support/userActions';
-import { chooseBackup, createBackup, readStoredRecords } from './backupSteps';
+import { chooseBackup, createBackup } from './backupSteps';
 
 const NAMES = ['Ana', 'Ben', 'Chen', 'Dara', 'Eli'];
 const mara = buildPerson({ name: 'Mara' });

@@ -3,10 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../fakes/fakeServices';
 import { buildDeviceContact } from '../../fixtures/importedContacts';
 import { buildPerson } from '../../fixtures/records';
-import { readStoredPeople } from '../../support/readStoredPeople';
+import { readStoredPeople, readStoredRecords } from '../../support/readStoredRecords';
 import { renderApp } from '../../support/renderApp';
 import { fillField, tap } from '../../support/userActions';
-import { readStoredRecords } from '../backup/backupSteps';
 import { confirmImport, openImport } from './importSteps';
 
 function createServices() {

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { buildValues } from '../../fixtures/importedContacts';
 import { buildMoment, buildPerson } from '../../fixtures/records';
+import { readStoredRecords } from '../../support/readStoredRecords';
 import { renderApp } from '../../support/renderApp';
 import { tap } from '../../support/userActions';
-import { readStoredRecords } from '../backup/backupSteps';
 
 const emails = buildValues('rob@example.com');
 const people = [

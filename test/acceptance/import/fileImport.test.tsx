@@ -1,13 +1,13 @@
-import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { createFakeServices } from '../../fakes/fakeServices';
 import { buildPerson } from '../../fixtures/records';
 import { buildVCard } from '../../support/contactFiles';
-import { readStoredPeople } from '../../support/readStoredPeople';
+import { readStoredPeople, readStoredRecords } from '../../support/readStoredRecords';
 import { advanceTime, renderApp } from '../../support/renderApp';
+import { pressAndroidBackButton } from '../../support/systemEvents';
 import { tap } from '../../support/userActions';
-import { readStoredRecords } from '../backup/backupSteps';
 import { chooseFile, confirmImport, importFile, openImport } from './importSteps';
 
 const MONICA_FILE = 'monica-v4-export.json';
@@ -143,7 +143,7 @@ if (Platform.OS === 'android') {
     await openFile('ada.vcf', buildVCard('FN:Ada'));
     await screen.findByText('1 person found');
 
-    await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    await pressAndroidBackButton();
 
     expect(await screen.findByRole('button', { name: 'From a file' })).toBeOnTheScreen();
   });

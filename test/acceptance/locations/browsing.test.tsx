@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { buildPerson } from '../../fixtures/records';
-import { renderApp } from '../../support/renderApp';
+import { advanceTime, renderApp } from '../../support/renderApp';
+import { listButtonNames } from '../../support/screenQueries';
 import { fillField, tap } from '../../support/userActions';
 
 const LYON_RESIDENTS = [
@@ -12,9 +14,9 @@ const LYON_RESIDENTS = [
 
 /** Returns the name and count of each visible country or city row. */
 function listLocationRows(): string[] {
-  return screen
-    .getAllByRole('button', { name: /^[^·]+, \d+ (person|people)/ })
-    .map((row) => /^.+?, \d+/.exec(row.props.accessibilityLabel)?.[0] ?? '');
+  return listButtonNames(/^[^·]+, \d+ (person|people)/).map(
+    (name) => /^.+?, \d+/.exec(name)?.[0] ?? '',
+  );
 }
 
 test('acceptance check 8: three spellings of Lyon form one city of 3 people in France', async () => {
@@ -120,7 +122,17 @@ test('the location filter on People narrows to a country, then to a city', async
   ];
   await renderApp({ people });
   await tap('People', /Anywhere/, 'France, 2 people', 'Paris, 1 person');
-  expect(screen.getAllByRole('button', { name: /^(Anaïs|Inès|Jonas)/ })).toEqual([
-    screen.getByRole('button', { name: /^Inès/ }),
-  ]);
+  expect(listButtonNames(/^(Anaïs|Inès|Jonas)/)).toEqual(['Inès, Paris']);
+});
+
+test('tapping the Places tab while it is open scrolls to the top', async () => {
+  await renderApp({ people: LYON_RESIDENTS });
+  await tap('Places');
+  await advanceTime(100);
+  jest.clearAllMocks();
+
+  await tap('Places');
+  await advanceTime(100);
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
 });

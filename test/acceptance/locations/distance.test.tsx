@@ -4,6 +4,7 @@ import { DEFAULT_SETTINGS } from '../../../src/domain/settings/settings';
 import { BRITISH_LOCALE, createFakeServices } from '../../fakes/fakeServices';
 import { buildPerson } from '../../fixtures/records';
 import { renderApp } from '../../support/renderApp';
+import { listButtonNames } from '../../support/screenQueries';
 import { fillField, openPerson, tap } from '../../support/userActions';
 
 const LONDON_SETTINGS = { ...DEFAULT_SETTINGS, homeCity: 'London', homeCountry: 'UK' };
@@ -19,8 +20,7 @@ test('sorting by distance asks for a home city, then lists the nearest country f
   await fillField('City', 'Lond');
   await tap('London, United Kingdom', 'Save');
 
-  const rows = screen.getAllByRole('button', { name: /km away$/ });
-  expect(rows.map((row) => row.props.accessibilityLabel)).toEqual([
+  expect(listButtonNames(/km away$/)).toEqual([
     'France, 1 person, 340 km away',
     'Australia, 2 people, 17,000 km away',
   ]);
@@ -54,4 +54,15 @@ test('the home city can be removed', async () => {
   await renderApp({ settings: LONDON_SETTINGS });
   await tap('Settings', 'Home city, London, UK', 'Remove home city');
   expect(screen.getByText('Set it to see how far away people live')).toBeOnTheScreen();
+});
+
+test('the error of a refused home city disappears once the user types again', async () => {
+  await renderApp();
+  await tap('Settings', /^Home city/);
+  await fillField('City', 'Little Snoring');
+  await tap('Save');
+
+  await fillField('City', 'Lon');
+
+  expect(screen.queryByText(/Try the nearest large city/)).toBeNull();
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { readStoredPeople } from '../../support/readStoredPeople';
+import { readStoredPeople } from '../../support/readStoredRecords';
 import { renderApp, restartApp } from '../../support/renderApp';
 import { fillField, tap } from '../../support/userActions';
 
@@ -55,11 +55,14 @@ test('the photo of a draft survives the clean-up at start', async () => {
   expect(await services.fileStorage.listFileNames('photos')).toHaveLength(1);
 });
 
-test.each([[['Save']], [['Cancel', 'Discard']]])('no draft returns after %j', async (taps) => {
-  const services = await typeNewName();
-  await tap(...taps);
+test.each([[['Save']], [['Cancel', 'Discard']]])(
+  'no draft returns after %j',
+  async (controlNames) => {
+    const services = await typeNewName();
+    await tap(...controlNames);
 
-  await restartApp(services);
+    await restartApp(services);
 
-  expect(screen.queryByLabelText('Name')).toBeNull();
-});
+    expect(screen.queryByLabelText('Name')).toBeNull();
+  },
+);

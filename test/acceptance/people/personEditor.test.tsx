@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildPerson } from '../../fixtures/records';
-import { readStoredPeople } from '../../support/readStoredPeople';
+import { readStoredPeople } from '../../support/readStoredRecords';
 import { renderApp } from '../../support/renderApp';
-import { fillField, openPerson, tap } from '../../support/userActions';
+import { listButtonNames } from '../../support/screenQueries';
+import { fillField, openPerson, setSwitch, tap } from '../../support/userActions';
 
 async function openNewPerson(options = {}) {
   const services = await renderApp(options);
@@ -63,7 +64,7 @@ test('every field of the editor is stored', async () => {
   await tap('Add sizes', 'Use Shoe', 'Add important dates', 'Date', '20 January 2027');
   await fillField('Size 1', 'EU 42');
   await fillField('Date 1 label', 'Exam');
-  await fireEvent(screen.getByLabelText('Every year'), 'valueChange', false);
+  await setSwitch('Every year', false);
   await tap('Add keeping in touch', 'Quarterly', 'Last talked', '4 January 2027');
 
   await tap('Save');
@@ -119,7 +120,7 @@ test('interests of other people are suggested', async () => {
 
   await fillField('Add an interest', 'cl');
 
-  expect(screen.getAllByRole('button', { name: /^Use / })).toHaveLength(1);
+  expect(listButtonNames(/^Use /)).toEqual(['Use Climbing']);
 });
 
 test('Cancel without changes leaves at once', async () => {
@@ -178,4 +179,14 @@ test('a person can be saved after the camera permission was denied', async () =>
   await tap('Add photo', 'Take a photo', 'Save');
 
   expect(await readStoredPeople(services)).toMatchObject([{ name: 'Mara', photoUri: null }]);
+});
+
+test('"Open settings" says so when the system settings cannot be opened', async () => {
+  const services = await openNewPerson();
+  services.photoPicker.nextResult = { status: 'denied' };
+  jest.spyOn(services.linkOpener, 'openSettings').mockRejectedValue(new Error('No activity'));
+
+  await tap('Add photo', 'Take a photo', 'Open settings');
+
+  expect(screen.getByText(/^Could not open settings/)).toBeOnTheScreen();
 });

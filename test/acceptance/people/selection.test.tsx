@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPerson } from '../../fixtures/records';
-import { readStoredPeople } from '../../support/readStoredPeople';
+import { readStoredPeople } from '../../support/readStoredRecords';
 import { renderApp } from '../../support/renderApp';
 import { fillField, tap } from '../../support/userActions';
 
@@ -73,4 +73,24 @@ test('"Select all" selects only the people whom the filter lists', async () => {
   await tap('People', 'Work', 'Select', 'Select all');
 
   expect(screen.getByText('1 selected')).toBeOnTheScreen();
+});
+
+test('closing the interval sheet with a typed interval asks first', async () => {
+  await selectAdaAndBen();
+  await tap('Interval', 'Custom');
+  await fillField('Contact interval in days', '45');
+
+  await tap('Close');
+
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
+
+test('a city of 81 characters blocks "Set location" with an error', async () => {
+  await selectAdaAndBen();
+  await tap('Location');
+  await fillField('City', 'a'.repeat(81));
+
+  await tap('Set location');
+
+  expect(screen.getByText('City can be up to 80 characters')).toBeOnTheScreen();
 });

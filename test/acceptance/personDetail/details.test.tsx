@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildCircle, buildPerson } from '../../fixtures/records';
-import { listMomentLabels, openProfile } from '../../support/openProfile';
+import { openProfile } from '../../support/openProfile';
 import { renderApp } from '../../support/renderApp';
+import { listMomentLabels } from '../../support/screenQueries';
 import { openPerson, tap } from '../../support/userActions';
 
 test('a profile with only a name shows no empty card', async () => {

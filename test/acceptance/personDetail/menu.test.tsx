@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { listMomentLabels, openProfile } from '../../support/openProfile';
+import { openProfile } from '../../support/openProfile';
 import { advanceTime, restartApp } from '../../support/renderApp';
+import { listMomentLabels } from '../../support/screenQueries';
 import { openPerson, tap } from '../../support/userActions';
 
 test('acceptance check 10: Undo within 5 seconds restores a deleted person and 3 moments', async () => {

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { listMomentLabels, openProfile } from '../../support/openProfile';
+import { openProfile } from '../../support/openProfile';
 import { restartApp } from '../../support/renderApp';
+import { listMomentLabels } from '../../support/screenQueries';
 import { fillField, openPerson, tap } from '../../support/userActions';
 
 async function startMoment(title: string) {
@@ -47,9 +48,9 @@ test.each([
 });
 
 test.each([
-  ['  ', 'Title is required'],
-  ['a'.repeat(121), 'Title can be up to 120 characters'],
-])('an invalid title blocks Save (%#)', async (title, message) => {
+  ['a blank title', '  ', 'Title is required'],
+  ['a title of 121 characters', 'a'.repeat(121), 'Title can be up to 120 characters'],
+])('%s blocks Save with an error', async (_case, title, message) => {
   await openProfile();
   await startMoment(title);
   await tap('Save');

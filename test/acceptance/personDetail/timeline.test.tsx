@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { addDays } from '../../../src/domain/dates/calendarDate';
 import { TODAY } from '../../fixtures/records';
-import { listMomentLabels, openProfile } from '../../support/openProfile';
+import { openProfile } from '../../support/openProfile';
+import { listMomentLabels } from '../../support/screenQueries';
 import { tap } from '../../support/userActions';
 
 async function deleteThroughAccessibilityAction(name: RegExp) {

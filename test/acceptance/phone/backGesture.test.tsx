@@ -1,13 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { advanceTime } from '../../support/renderApp';
+import { queryHeading } from '../../support/screenQueries';
+import { pressAndroidBackButton } from '../../support/systemEvents';
 import { fillField, tap } from '../../support/userActions';
-import { openMomentEditor, openProfileMenu, queryHeading } from './phoneSteps';
+import { openMomentEditor, openProfileMenu } from './phoneSteps';
 
 /** Presses Android's back button, or performs VoiceOver's escape gesture on iOS. */
 async function goBack() {
-  if (Platform.OS === 'android') await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  if (Platform.OS === 'android') await pressAndroidBackButton();
   else await fireEvent(screen.getByRole('heading'), 'accessibilityEscape');
   await advanceTime(0);
 }

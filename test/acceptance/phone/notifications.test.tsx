@@ -1,16 +1,13 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { createFakeServices, type FakeServices } from '../../fakes/fakeServices';
+import { createFakeServices } from '../../fakes/fakeServices';
 import { buildPerson } from '../../fixtures/records';
-import { advanceTime, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
+import { queryHeading } from '../../support/screenQueries';
+import { tapNotification } from '../../support/systemEvents';
 import { fillField, tap } from '../../support/userActions';
-import { openMomentEditor, queryHeading } from './phoneSteps';
-
-async function tapNotification({ notificationScheduler }: FakeServices, personId: string | null) {
-  await act(() => notificationScheduler.emitTap(personId));
-  await advanceTime(0);
-}
+import { openMomentEditor } from './phoneSteps';
 
 test('a tap before the app has started opens the profile', async () => {
   const services = createFakeServices();

@@ -1,10 +1,8 @@
-import { screen } from '@testing-library/react-native';
-
 import { buildPerson } from '../../fixtures/records';
 import { renderApp } from '../../support/renderApp';
 import { openPerson, tap } from '../../support/userActions';
 
-export function renderAppWithMara() {
+function renderAppWithMara() {
   return renderApp({ people: [buildPerson({ id: 'mara' })] });
 }
 
@@ -20,8 +18,4 @@ export async function openMomentEditor() {
   const services = await renderAppWithMara();
   await tap('People', /^Select/, /^Mara Test/, 'More', 'Add a moment');
   return services;
-}
-
-export function queryHeading(name: string | RegExp) {
-  return screen.queryByRole('heading', { name });
 }

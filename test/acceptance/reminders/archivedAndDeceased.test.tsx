@@ -5,8 +5,8 @@ import { SYNC_DELAY_MS } from '../../../src/store/notifications/startNotificatio
 import { buildPerson } from '../../fixtures/records';
 import { createPermittedServices, listScheduledTitles } from '../../support/notificationStore';
 import { advanceTime, renderApp } from '../../support/renderApp';
+import { listButtonNames } from '../../support/screenQueries';
 import { tap } from '../../support/userActions';
-import { listButtonNames } from '../today/todaySteps';
 
 /** An overdue person who has a phone number and a 90th birthday today. */
 async function renderPerson(fields: Partial<Person> = {}) {

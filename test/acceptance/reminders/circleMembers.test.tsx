@@ -1,9 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { buildPerson } from '../../fixtures/records';
-import { readStoredPeople } from '../../support/readStoredPeople';
+import { readStoredPeople } from '../../support/readStoredRecords';
 import { renderApp } from '../../support/renderApp';
-import { tap } from '../../support/userActions';
+import { setSwitch, tap } from '../../support/userActions';
 
 const people = [buildPerson({ circleIds: ['family'], isContactReminderDisabled: true })];
 
@@ -23,7 +21,7 @@ test('a circle interval leaves the "No reminders" of a member by default', async
 
 test('"Turn on their reminders" makes members with "No reminders" follow the circle', async () => {
   const services = await chooseWeeklyForFamily();
-  await fireEvent(screen.getByLabelText('Turn on their reminders'), 'valueChange', true);
+  await setSwitch('Turn on their reminders', true);
 
   await tap('Save');
 

@@ -1,8 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '../../fakes/fakeServices';
-import { listMomentLabels, openProfile } from '../../support/openProfile';
-import { advanceTime, restartApp } from '../../support/renderApp';
+import { openProfile } from '../../support/openProfile';
+import { restartApp } from '../../support/renderApp';
+import { listMomentLabels } from '../../support/screenQueries';
+import { resumeAppAt } from '../../support/systemEvents';
 import { fillField, tap } from '../../support/userActions';
 
 const MOBILE = { label: 'Mobile', value: '+44 7700 900101' };
@@ -13,9 +15,7 @@ const CONTACT_FIELDS = {
 
 async function leaveAndReturn(services: FakeServices, returnTime = services.clock.now) {
   await act(() => services.appLifecycle.emitState('background'));
-  services.clock.now = returnTime;
-  await act(() => services.appLifecycle.emitState('foreground'));
-  await advanceTime(0);
+  await resumeAppAt(services, returnTime);
 }
 
 test.each([

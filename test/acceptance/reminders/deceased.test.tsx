@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { listMomentLabels, openProfile } from '../../support/openProfile';
+import { openProfile } from '../../support/openProfile';
+import { listMomentLabels } from '../../support/screenQueries';
 import { tap } from '../../support/userActions';
 
 const PHONES = [{ label: 'Home', value: '020 7946 0018' }];

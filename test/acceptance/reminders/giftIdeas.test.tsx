@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { listMomentLabels, openProfile } from '../../support/openProfile';
+import { openProfile } from '../../support/openProfile';
+import { listMomentLabels } from '../../support/screenQueries';
 import { fillField, tap } from '../../support/userActions';
 
 const GIFT_FIELDS = { giftIdeas: [{ id: 'gift', title: 'Chalk bag' }] };

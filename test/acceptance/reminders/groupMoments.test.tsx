@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPerson } from '../../fixtures/records';
-import { listMomentLabels } from '../../support/openProfile';
 import { renderApp } from '../../support/renderApp';
+import { listMomentLabels } from '../../support/screenQueries';
 import { fillField, openPerson, tap } from '../../support/userActions';
 
 const DINNER_LABEL = 'Dinner, Meeting, 11 January 2027';

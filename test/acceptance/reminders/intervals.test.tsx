@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import type { Person } from '../../../src/domain/people/person';
 import { buildCircle, buildPerson } from '../../fixtures/records';
 import { renderApp } from '../../support/renderApp';
+import { listButtonNames } from '../../support/screenQueries';
 import { tap } from '../../support/userActions';
-import { listButtonNames } from '../today/todaySteps';
 
 const circles = [
   buildCircle({ id: 'weekly', name: 'Choir', contactIntervalDays: 7 }),

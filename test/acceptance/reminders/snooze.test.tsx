@@ -2,8 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPerson } from '../../fixtures/records';
 import { renderApp } from '../../support/renderApp';
+import { listButtonNames } from '../../support/screenQueries';
+import { resumeAppAt } from '../../support/systemEvents';
 import { tap } from '../../support/userActions';
-import { listButtonNames, resumeAppAt } from '../today/todaySteps';
 
 const ROW_NAME = /^Mara Test, overdue/;
 

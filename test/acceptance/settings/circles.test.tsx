@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { BUILT_IN_CIRCLES } from '../../../src/domain/circles/circle';
 import { buildCircle, buildPerson } from '../../fixtures/records';
-import { advanceTime, renderApp } from '../../support/renderApp';
+import { readStoredRecords } from '../../support/readStoredRecords';
+import { renderApp } from '../../support/renderApp';
 import { fillField, openPerson, tap } from '../../support/userActions';
-import { readStoredRecords } from '../backup/backupSteps';
 
 const NAMES = ['Ana', 'Ben'];
 const records = {
@@ -84,6 +84,5 @@ test('closing the editor with a typed name asks first', async () => {
   await tap('Add circle');
   await fillField('Name', 'Choir');
   await tap('Close');
-  await advanceTime(0);
   expect(screen.getByText('Discard changes?')).toBeVisible();
 });

@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import type { Person } from '../../../src/domain/people/person';
 import { buildPerson } from '../../fixtures/records';
 import { advanceTime, renderApp } from '../../support/renderApp';
+import { listButtonNames } from '../../support/screenQueries';
+import { resumeAppAt } from '../../support/systemEvents';
 import { tap } from '../../support/userActions';
-import { listButtonNames, resumeAppAt } from './todaySteps';
 
 const PHONES = [{ label: 'Mobile', value: '+44 7700 900101' }];
 

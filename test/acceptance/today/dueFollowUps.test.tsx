@@ -1,7 +1,7 @@
 import { buildPerson } from '../../fixtures/records';
 import { renderApp } from '../../support/renderApp';
+import { listButtonNames } from '../../support/screenQueries';
 import { tap } from '../../support/userActions';
-import { listButtonNames } from './todaySteps';
 
 function renderFollowUp(dueDate: string) {
   const followUps = [{ id: 'follow-up', text: 'Ask about the move', dueDate }];

@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { addDays } from '../../../src/domain/dates/calendarDate';
 import { buildPerson, TODAY } from '../../fixtures/records';
 import { advanceTime, renderApp, restartApp } from '../../support/renderApp';
+import { listButtonNames } from '../../support/screenQueries';
 import { tap } from '../../support/userActions';
-import { listButtonNames } from './todaySteps';
 
 /** "Person N" is overdue by N days. */
 function renderOverduePeople(length: number) {

@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../fakes/fakeServices';
 import { buildPerson } from '../../fixtures/records';
 import { renderApp } from '../../support/renderApp';
-import { openPerson, tap } from '../../support/userActions';
-import { listButtonNames, savePersonWithBirthday } from './todaySteps';
+import { listButtonNames } from '../../support/screenQueries';
+import { openPerson, savePersonWithBirthday, tap } from '../../support/userActions';
 
 test('acceptance check 1: a fresh install shows the empty state of Today, People and Places', async () => {
   await renderApp();

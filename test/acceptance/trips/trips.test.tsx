@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildMoment, buildPerson, buildTrip } from '../../fixtures/records';
 import { renderApp, restartApp } from '../../support/renderApp';
+import { listButtonNames } from '../../support/screenQueries';
 import { fillField, tap } from '../../support/userActions';
 
 const LYON = { city: 'Lyon', country: 'France' };
@@ -64,14 +65,26 @@ describe('planning a trip', () => {
     expect(screen.getAllByText('Choose a date')).toHaveLength(2);
   });
 
-  test('cancelling keeps typed text until the user confirms', async () => {
+  async function cancelWithTypedCity() {
     await renderApp();
     await tap('Places', 'Plan a trip');
     await fillField('City', 'Oslo');
-    await tap('Cancel', 'Keep editing');
-    expect(screen.getByDisplayValue('Oslo')).toBeOnTheScreen();
+    await tap('Cancel');
+  }
 
-    await tap('Cancel', 'Discard');
+  test('"Keep editing" after Cancel keeps the typed city', async () => {
+    await cancelWithTypedCity();
+
+    await tap('Keep editing');
+
+    expect(screen.getByDisplayValue('Oslo')).toBeOnTheScreen();
+  });
+
+  test('Discard after Cancel leaves the editor', async () => {
+    await cancelWithTypedCity();
+
+    await tap('Discard');
+
     expect(screen.queryByDisplayValue('Oslo')).toBeNull();
   });
 });
@@ -79,8 +92,7 @@ describe('planning a trip', () => {
 describe('a trip', () => {
   test('lists residents by longest since meeting, then people nearby across the border', async () => {
     await openLyonTrip();
-    const rows = screen.getAllByRole('button', { name: /^\S+ (Roux|Martin|Favre|Petit),/ });
-    expect(rows.map((row) => row.props.accessibilityLabel)).toEqual([
+    expect(listButtonNames(/^\S+ (Roux|Martin|Favre|Petit),/)).toEqual([
       'Louis Martin, Last met 3 years ago',
       'Camille Roux, Last met 7 months ago',
       'Noé Favre, Geneva · 110 km',
@@ -114,12 +126,19 @@ describe('a trip', () => {
     expect(screen.getByRole('button', { name: 'We met, Inès Petit' })).toBeOnTheScreen();
   });
 
-  test('leaves Places when deleted, and returns with Undo', async () => {
+  test('leaves Places when deleted', async () => {
     await openLyonTrip();
-    await tap('More actions', /^Delete trip/);
-    expect(screen.queryByText(/^Next trip/)).toBeNull();
 
-    await tap(/^Undo/);
+    await tap('More actions', /^Delete trip/);
+
+    expect(screen.queryByText(/^Next trip/)).toBeNull();
+  });
+
+  test('returns to Places when its deletion is undone', async () => {
+    await openLyonTrip();
+
+    await tap('More actions', /^Delete trip/, /^Undo/);
+
     expect(screen.getByText('Next trip · in 25 days')).toBeOnTheScreen();
   });
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { OFFER_DELAY_MS } from '../../../src/screens/notifications/useOfferTrigger';
 import { SYNC_DELAY_MS } from '../../../src/store/notifications/startNotificationSync';
@@ -6,8 +6,7 @@ import { createFakeServices } from '../../fakes/fakeServices';
 import { buildPerson } from '../../fixtures/records';
 import { createPermittedServices, listScheduledTitles } from '../../support/notificationStore';
 import { advanceTime, renderApp, restartApp } from '../../support/renderApp';
-import { fillField, tap } from '../../support/userActions';
-import { savePersonWithBirthday } from '../today/todaySteps';
+import { fillField, savePersonWithBirthday, setSwitch, tap } from '../../support/userActions';
 
 async function queryOfferAfterDelay() {
   await advanceTime(OFFER_DELAY_MS);
@@ -56,7 +55,7 @@ test('accepting schedules the birthday', async () => {
 
 test('Hide names in the offer keeps names out of the schedule', async () => {
   const services = await saveFirstBirthday();
-  await fireEvent(await screen.findByLabelText('Hide names'), 'valueChange', true);
+  await setSwitch('Hide names', true);
   await tap('Turn on reminders');
   expect(listScheduledTitles(services)).toEqual([
     '1 date coming up in 3 days',

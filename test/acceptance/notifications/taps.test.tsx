@@ -1,16 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { createFakeServices, type FakeServices } from '../../fakes/fakeServices';
+import { createFakeServices } from '../../fakes/fakeServices';
 import { buildPerson } from '../../fixtures/records';
-import { advanceTime, renderApp } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
+import { tapNotification } from '../../support/systemEvents';
 import { fillField, openPerson, tap } from '../../support/userActions';
 
 const people = [buildPerson({ id: 'mara' })];
-
-async function tapNotification({ notificationScheduler }: FakeServices, personId: string | null) {
-  await act(() => notificationScheduler.emitTap(personId));
-  await advanceTime(0);
-}
 
 test('a notification about one person opens their profile', async () => {
   await tapNotification(await renderApp({ people }), 'mara');

@@ -1,12 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { SYNC_DELAY_MS } from '../../../src/store/notifications/startNotificationSync';
 import { createFakeServices } from '../../fakes/fakeServices';
 import { buildPerson } from '../../fixtures/records';
 import { createPermittedServices, listScheduledTitles } from '../../support/notificationStore';
 import { advanceTime, renderApp } from '../../support/renderApp';
-import { tap } from '../../support/userActions';
-import { resumeAppAt } from '../today/todaySteps';
+import { resumeAppAt } from '../../support/systemEvents';
+import { setSwitch, tap } from '../../support/userActions';
 
 const SCHEDULE_TEXT = 'Reminders are scheduled through 11 January 2028';
 
@@ -25,11 +25,6 @@ function createDeniedServices() {
   return services;
 }
 
-async function setSwitch(name: string, isOn: boolean) {
-  await fireEvent(screen.getByLabelText(name), 'valueChange', isOn);
-  await advanceTime(SYNC_DELAY_MS);
-}
-
 test('the screen says how far reminders are scheduled', async () => {
   await openNotificationSettings();
   expect(screen.getByText(SCHEDULE_TEXT)).toBeVisible();
@@ -38,6 +33,7 @@ test('the screen says how far reminders are scheduled', async () => {
 test('turning the reminder off cancels the schedule', async () => {
   const services = await openNotificationSettings();
   await setSwitch('Daily reminder', false);
+  await advanceTime(SYNC_DELAY_MS);
   expect(listScheduledTitles(services)).toEqual([]);
 });
 
@@ -63,6 +59,7 @@ test.each([
 test('Hide names rewrites the pending notifications', async () => {
   const services = await openNotificationSettings();
   await setSwitch('Hide names', true);
+  await advanceTime(SYNC_DELAY_MS);
   expect(listScheduledTitles(services)).toEqual(['1 date coming up in 3 days', '1 birthday today']);
 });
 
