@@ -36,11 +36,3 @@ export async function sendTestNotification(store: Store): Promise<void> {
     showToast(store, 'Could not send the test. Try again.');
   }
 }
-
-export async function openNotificationSystemSettings(store: Store): Promise<void> {
-  try {
-    await store.services.linkOpener.openSettings();
-  } catch {
-    showToast(store, 'Could not open settings. Find Keeper in your phone’s Settings app.');
-  }
-}
