@@ -95,6 +95,11 @@ module.exports = defineConfig([
       '@typescript-eslint/array-type': 'off',
       '@typescript-eslint/consistent-type-imports': ['error', { disallowTypeAnnotations: false }],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      // Declaration merging needs an interface that only extends another.
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
@@ -138,6 +143,11 @@ module.exports = defineConfig([
     files: ['src/{screens,navigation}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: restrictImports([...DEVICE_APIS, 'Text'], 'Use a service, or Text from src/components.'),
+  },
+  {
+    // These choose the modules to load at run time.
+    files: ['dev/index.ts', 'scripts/screenshots/listScenarios.ts'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
     files: ['**/*.test.{ts,tsx}'],

@@ -54,7 +54,7 @@ function createNodeProject(displayName, testMatch) {
 
 module.exports = {
   testTimeout: 120_000,
-  maxConcurrency: 2,
+  maxConcurrency: 3,
   projects: [
     createNodeProject('unit', ['<rootDir>/**/*.test.ts', '!<rootDir>/test/{native,browser}/**']),
     createAppProject('ios', iosPreset),

@@ -67,8 +67,7 @@ async function writePages(
         newKeys.push(key);
         pages[name].push({ key, items: page.items, textLength: page.text.length });
         batch.push([key, page.text]);
-        if (batch.length < MAX_PAGES_PER_BATCH) continue;
-        await storage.setItems(batch.splice(0));
+        if (batch.length === MAX_PAGES_PER_BATCH) await storage.setItems(batch.splice(0));
         if (runner.isYieldDue()) await runner.yieldNow();
       }
     }
