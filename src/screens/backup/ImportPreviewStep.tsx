@@ -13,7 +13,7 @@ import { FileCard } from '../../components/tasks/FileCard';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { countBackupContents, formatBackupContents } from '../../domain/backup/backupContents';
 import type { ImportMode } from '../../domain/backup/importMode';
-import type { ImportPreview } from '../../store/backup/previewImport';
+import type { BackupPreview } from '../../store/backup/previewImport';
 import type { StagedBackup } from '../../store/backup/stageBackup';
 import { useStoreState } from '../../store/storeContext';
 import { BackupWarnings } from './BackupWarnings';
@@ -31,7 +31,7 @@ const MODE_OPTIONS = [
 interface ImportPreviewStepProps {
   fileName: string;
   backup: StagedBackup;
-  preview: ImportPreview;
+  preview: BackupPreview;
   onImport: (mode: ImportMode) => void;
 }
 

@@ -7,7 +7,7 @@ import type { ImportMode } from '../../domain/backup/importMode';
 import { toAppRecords } from '../../domain/data/appData';
 import { TaskCancelledError } from '../../domain/tasks/taskRunner';
 import { importBackup } from '../../store/backup/importBackup';
-import { type ImportPreview, previewImport } from '../../store/backup/previewImport';
+import { type BackupPreview, previewImport } from '../../store/backup/previewImport';
 import {
   discardStagedBackup,
   pickBackupFile,
@@ -19,7 +19,7 @@ import { describeImportFailure } from './describeFailure';
 
 type ImportStep =
   | { name: 'intro' | 'picking' | 'reading' | 'importing' }
-  | { name: 'preview'; fileName: string; backup: StagedBackup; preview: ImportPreview }
+  | { name: 'preview'; fileName: string; backup: StagedBackup; preview: BackupPreview }
   | { name: 'done'; contents: BackupContents }
   | { name: 'failed'; failure: Failure };
 

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 
 import type { PickedFile } from '../../services/filePicker';
-import { deleteUnusedFiles } from '../../store/backup/deleteUnusedFiles';
+import { deleteUnusedFiles } from '../../store/files/deleteUnusedFiles';
 import { useStore } from '../../store/storeContext';
 
 interface PickedFileOwner {

@@ -15,6 +15,7 @@ import { sortPeopleByName } from '../../domain/people/sortPeopleByName';
 import { searchPeople } from '../../domain/search/searchPeople';
 import { useStoreState } from '../../store/storeContext';
 import { spacing } from '../../theme/metrics';
+import { useSearchScope } from '../people/useSearchScope';
 
 interface ParticipantPickerProps {
   initialPersonIds: readonly string[];
@@ -30,17 +31,18 @@ export function ParticipantPicker({
 }: ParticipantPickerProps): ReactElement {
   const people = useStoreState(({ data }) => data.people);
   const [query, setQuery] = useState('');
+  const searchScope = useSearchScope(people, query);
   const [initialIds] = useState(() => new Set(initialPersonIds));
   const [selectedIds, setSelectedIds] = useState(initialIds);
 
   const listedPeople = useMemo(() => {
-    if (query.trim() !== '') return searchPeople(people, query);
+    if (query.trim() !== '') return searchPeople(people, query, searchScope);
     const sortedPeople = sortPeopleByName(people);
     return [
       ...sortedPeople.filter(({ id }) => initialIds.has(id)),
       ...sortedPeople.filter(({ id, isArchived }) => !isArchived && !initialIds.has(id)),
     ];
-  }, [people, query, initialIds]);
+  }, [people, query, searchScope, initialIds]);
 
   function togglePerson(personId: string): void {
     const nextIds = toggleSetItem(selectedIds, personId);

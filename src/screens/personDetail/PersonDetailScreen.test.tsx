@@ -4,7 +4,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { buildPerson } from '../../../test/fixtures/records';
-import { createBackupStore } from '../../../test/support/backupStore';
+import { createTestStore } from '../../../test/support/testStore';
 import { tap } from '../../../test/support/userActions';
 import { OverlayProvider } from '../../components/overlays/OverlayProvider';
 import { deletePeople } from '../../store/actions/people';
@@ -17,7 +17,7 @@ const Stack = createNativeStackNavigator<StackParamList>();
 
 /** Renders the screen alone, so that a test can change the store underneath it. */
 async function renderProfile() {
-  const store = await createBackupStore({ people: [buildPerson({ id: 'mara' })] });
+  const store = await createTestStore({ people: [buildPerson({ id: 'mara' })] });
   await render(
     <StoreContext value={store}>
       <GestureHandlerRootView>

@@ -1,5 +1,6 @@
 import { putPeople, removePeople } from '../../domain/data/mutations';
 import { formatPersonCount } from '../../domain/formatting/formatCount';
+import { getShortName } from '../../domain/people/names';
 import { createPerson, type Person, type PersonFields } from '../../domain/people/person';
 import type { EditedPersonFields } from '../../domain/personForm/parsePersonForm';
 import { applyChange, applyUndoableChange, getTimestamp } from '../changes';
@@ -54,6 +55,11 @@ export function setPeopleArchived(
 ): void {
   const message = `${describePeople(store, personIds)} ${isArchived ? 'archived' : 'unarchived'}`;
   updatePeople(store, personIds, () => ({ isArchived }), message);
+}
+
+export function setPersonDeceased(store: Store, person: Person, isDeceased: boolean): void {
+  const message = isDeceased ? `Keeping ${getShortName(person)} in memory` : '“In memory” removed';
+  updatePeople(store, [person.id], () => ({ isDeceased }), message);
 }
 
 /** Returns the name of a single person, or a count such as "3 people". */

@@ -8,3 +8,7 @@ export function snoozePerson(store: Store, personId: string, duration: SnoozeDur
   updatePeople(store, [personId], () => ({ snoozedUntil }), message);
   store.services.haptics.playFeedback('selection');
 }
+
+export function endSnooze(store: Store, personId: string): void {
+  updatePeople(store, [personId], () => ({ snoozedUntil: null }), 'Snooze ended');
+}

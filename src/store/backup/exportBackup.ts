@@ -13,7 +13,7 @@ import { writeTextFile } from '../files/writeTextFile';
 import { getPhotoLocation } from '../photos/savePhoto';
 import type { Store } from '../store';
 import { checkFreeSpace } from './checkFreeSpace';
-import { deleteUnusedFiles } from './deleteUnusedFiles';
+import { deleteUnusedFiles } from '../files/deleteUnusedFiles';
 import { type BackupFile, readBackupFile } from './readBackupFile';
 
 const FILE_NAME_PREFIX = 'keeper-backup-';

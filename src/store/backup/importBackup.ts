@@ -6,7 +6,7 @@ import { flushWrites } from '../persistence/flushWrites';
 import { getPhotoLocation } from '../photos/savePhoto';
 import { createSnapshot } from '../snapshots/createSnapshot';
 import type { Store } from '../store';
-import { deleteUnusedFiles } from './deleteUnusedFiles';
+import { deleteUnusedFiles } from '../files/deleteUnusedFiles';
 import { discardStagedBackup, listStagedPhotoNames, type StagedBackup } from './stageBackup';
 import { getStagedPhotoLocation } from './stagePhoto';
 

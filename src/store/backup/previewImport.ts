@@ -5,14 +5,14 @@ import { createTaskRunner, type TaskOptions } from '../../domain/tasks/taskRunne
 import type { Store } from '../store';
 import type { StagedBackup } from './stageBackup';
 
-export type ImportPreview = Record<ImportMode, RecordChanges>;
+export type BackupPreview = Record<ImportMode, RecordChanges>;
 
 /** Counts what each mode would add, update and remove. */
 export async function previewImport(
   store: Store,
   backup: StagedBackup,
   options: TaskOptions = {},
-): Promise<ImportPreview> {
+): Promise<BackupPreview> {
   const runner = createTaskRunner(options);
   await runner.yieldNow();
   const local = toAppRecords(store.state.data);

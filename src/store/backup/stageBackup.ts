@@ -11,7 +11,7 @@ import type { PickedFile } from '../../services/filePicker';
 import { createPhotoName } from '../photos/savePhoto';
 import type { Store } from '../store';
 import { checkFreeSpace } from './checkFreeSpace';
-import { deleteUnusedFiles } from './deleteUnusedFiles';
+import { deleteUnusedFiles } from '../files/deleteUnusedFiles';
 import { type BackupFile, readBackupFile } from './readBackupFile';
 import { getStagedPhotoLocation, stagePhoto } from './stagePhoto';
 

@@ -7,7 +7,7 @@ import { createCsvSerializer } from '../../formats/csv/createCsvSerializer';
 import { createCalendarSerializer } from '../../formats/iCalendar/createCalendarSerializer';
 import { VCARD_SERIALIZER } from '../../formats/vCard/vCardSerializer';
 import type { FileLocation } from '../../services/fileStorage';
-import { deleteUnusedFiles } from '../backup/deleteUnusedFiles';
+import { deleteUnusedFiles } from '../files/deleteUnusedFiles';
 import { getTimestamp } from '../changes';
 import { type WriteText, writeTextFile } from '../files/writeTextFile';
 import { getPhotoLocation } from '../photos/savePhoto';

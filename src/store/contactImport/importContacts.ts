@@ -10,7 +10,7 @@ import type { ImportEntry } from '../../domain/contactMatching/importEntry';
 import type { DataChange } from '../../domain/data/revertChange';
 import { createPhaseRunner } from '../../domain/tasks/taskPhases';
 import type { TaskOptions, TaskRunner } from '../../domain/tasks/taskRunner';
-import { deleteUnusedFiles } from '../backup/deleteUnusedFiles';
+import { deleteUnusedFiles } from '../files/deleteUnusedFiles';
 import { applyChange, getTimestamp } from '../changes';
 import { flushWrites } from '../persistence/flushWrites';
 import { listPhotoNames } from '../photos/listPhotoNames';

@@ -1,5 +1,5 @@
 import type { FileLocation } from '../../services/fileStorage';
-import { deleteUnusedFiles } from '../backup/deleteUnusedFiles';
+import { deleteUnusedFiles } from '../files/deleteUnusedFiles';
 import type { Store } from '../store';
 
 /**

@@ -13,7 +13,8 @@ import { ConfirmDialog } from '../../../components/overlays/ConfirmDialog';
 import { getContactStatus } from '../../../domain/contact/contactStatus';
 import { getShortName } from '../../../domain/people/names';
 import type { Person } from '../../../domain/people/person';
-import { deletePeople, setPeopleArchived, updatePeople } from '../../../store/actions/people';
+import { deletePeople, setPeopleArchived, setPersonDeceased } from '../../../store/actions/people';
+import { endSnooze } from '../../../store/actions/snooze';
 import { useStore, useStoreState } from '../../../store/storeContext';
 
 export function ProfileMenu({ person }: { person: Person }): ReactElement {
@@ -27,15 +28,10 @@ export function ProfileMenu({ person }: { person: Person }): ReactElement {
   const shortName = getShortName(person);
   const closeOverlay = (): void => setOverlay(null);
 
-  function setDeceased(value: boolean): void {
-    const message = value ? `Keeping ${shortName} in memory` : '“In memory” removed';
-    updatePeople(store, [id], () => ({ isDeceased: value }), message);
-  }
-
   const endSnoozeAction: SheetAction = {
     title: 'End snooze',
     icon: AlarmClockOff,
-    onPress: () => updatePeople(store, [id], () => ({ snoozedUntil: null }), 'Snooze ended'),
+    onPress: () => endSnooze(store, id),
   };
   const actions: SheetAction[] = [
     ...(isSnoozed && !isDeceased ? [endSnoozeAction] : []),
@@ -51,7 +47,8 @@ export function ProfileMenu({ person }: { person: Person }): ReactElement {
       title: isDeceased ? 'Remove “In memory”' : 'Keep in memory',
       subtitle: isDeceased ? 'If this was set by mistake' : 'For someone who has died',
       icon: Flower,
-      onPress: () => (isDeceased ? setDeceased(false) : setOverlay('deceased')),
+      onPress: () =>
+        isDeceased ? setPersonDeceased(store, person, false) : setOverlay('deceased'),
     },
     { title: 'Delete', icon: Trash, isDestructive: true, onPress: () => setOverlay('delete') },
   ];
@@ -71,7 +68,7 @@ export function ProfileMenu({ person }: { person: Person }): ReactElement {
         message="We’re sorry for your loss. Their profile and your moments together stay, and Keeper won’t ask you to get in touch. You can change this at any time."
         confirmTitle="Keep in memory"
         onClose={closeOverlay}
-        onConfirm={() => setDeceased(true)}
+        onConfirm={() => setPersonDeceased(store, person, true)}
       />
       <ConfirmDialog
         isOpen={overlay === 'delete'}

@@ -1,1 +1,0 @@
-export { createTestStore as createBackupStore } from './testStore';
