@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { type ReactElement, useState } from 'react';
 
@@ -9,11 +8,9 @@ import { TopBar } from '../../components/layout/TopBar';
 import { usePhotoUri } from '../../components/photoUriContext';
 import { StatusView } from '../../components/StatusView';
 import { useStoreState } from '../../store/storeContext';
-import { ThemeContext, THEMES } from '../../theme/theme';
 import type { ScreenProps } from '../routes';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
-/** Dark in both schemes, as photo viewers are. */
 export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewer'>): ReactElement {
   const { personId } = route.params;
   const person = useStoreState(({ data }) => data.people.get(personId));
@@ -21,33 +18,30 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
 
   return (
-    <ThemeContext value={THEMES.dark}>
-      <StatusBar style="light" />
-      <Screen>
-        <TopBar backButton="close" title={person?.name} onBack={navigation.goBack} />
-        {person && uri !== null && !hasLoadFailed ? (
-          <ZoomablePhoto
-            uri={uri}
-            label={`Photo of ${person.name}`}
-            onError={() => setHasLoadFailed(true)}
-          />
-        ) : (
-          <ScrollContent>
-            <StatusView
-              icon={ImageOff}
-              title="This photo is missing"
-              message="Its file is no longer on this phone."
-            >
-              {person && (
-                <Button
-                  title="Choose another photo"
-                  onPress={() => navigation.replace('PersonEditor', { personId })}
-                />
-              )}
-            </StatusView>
-          </ScrollContent>
-        )}
-      </Screen>
-    </ThemeContext>
+    <Screen>
+      <TopBar backButton="close" title={person?.name} onBack={navigation.goBack} />
+      {person && uri !== null && !hasLoadFailed ? (
+        <ZoomablePhoto
+          uri={uri}
+          label={`Photo of ${person.name}`}
+          onError={() => setHasLoadFailed(true)}
+        />
+      ) : (
+        <ScrollContent>
+          <StatusView
+            icon={ImageOff}
+            title="This photo is missing"
+            message="Its file is no longer on this phone."
+          >
+            {person && (
+              <Button
+                title="Choose another photo"
+                onPress={() => navigation.replace('PersonEditor', { personId })}
+              />
+            )}
+          </StatusView>
+        </ScrollContent>
+      )}
+    </Screen>
   );
 }
