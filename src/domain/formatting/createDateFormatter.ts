@@ -62,7 +62,8 @@ export function createDateFormatter(locale: LocalePreferences): DateFormatter {
   }
 
   function formatTime(hour: number, minute: number): string {
-    return formatUtc(Date.UTC(2000, 0, 1, hour, minute), timeStyle);
+    // Hermes on Android maps `h23` to a pattern that writes hour 0 as 24.
+    return formatUtc(Date.UTC(2000, 0, 1, hour, minute), timeStyle).replace(/^24/, '00');
   }
 
   return {
