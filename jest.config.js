@@ -56,7 +56,10 @@ module.exports = {
   testTimeout: 120_000,
   maxConcurrency: 3,
   projects: [
-    createNodeProject('unit', ['<rootDir>/**/*.test.ts', '!<rootDir>/test/{native,browser}/**']),
+    {
+      ...createNodeProject('unit', ['<rootDir>/**/*.test.ts']),
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/(native|browser)/'],
+    },
     createAppProject('ios', iosPreset),
     createAppProject('android', androidPreset),
     createNodeProject('native', ['<rootDir>/test/native/**/*.test.ts']),

@@ -55,7 +55,7 @@ export const SCENARIOS: Scenario[] = [
     name: 'backup-export-no-space',
     async run(page) {
       await page.evaluate(() => {
-        window.keeperServices.fileStorage.getAvailableByteCount = async () => 0;
+        window.keeperServices.fileStorage.getAvailableByteCount = () => Promise.resolve(0);
       });
       await openExport(page);
       await tap(page, 'Create backup');

@@ -7,10 +7,14 @@ import { pressAndroidBackButton } from '../../support/systemEvents';
 import { fillField, tap } from '../../support/userActions';
 import { openMomentEditor, openProfileMenu } from './phoneSteps';
 
+function findTopmostDialog() {
+  return screen.container.queryAll(({ props }) => props['aria-modal'] === true)[0];
+}
+
 /** Presses Android's back button, or performs VoiceOver's escape gesture on iOS. */
 async function goBack() {
   if (Platform.OS === 'android') await pressAndroidBackButton();
-  else await fireEvent(screen.getByRole('heading'), 'accessibilityEscape');
+  else await fireEvent(findTopmostDialog(), 'accessibilityEscape');
   await advanceTime(0);
 }
 
