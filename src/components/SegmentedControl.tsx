@@ -69,7 +69,7 @@ const useStyles = createStylesHook(({ colors, scheme }) => ({
     flexGrow: 1,
     minHeight: 36,
     justifyContent: 'center',
-    paddingHorizontal: 10,
+    paddingHorizontal: 4,
     borderRadius: radii.featuredCard - 3,
   },
   halfWidth: { flexBasis: '50%' },

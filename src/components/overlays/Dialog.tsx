@@ -52,6 +52,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexShrink: 1,
     overflow: 'hidden',
     borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   content: { gap: spacing.sm, padding: spacing.xl },
