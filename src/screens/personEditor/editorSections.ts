@@ -11,6 +11,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Users from 'lucide-react-native/icons/users';
 import type { ComponentType } from 'react';
 
+import { PERSON_LIMITS } from '../../domain/people/personLimits';
 import type { PersonForm } from '../../domain/personForm/personForm';
 import type { TintName } from '../../theme/tints';
 import type { PersonEditorSection } from '../routes';
@@ -18,11 +19,10 @@ import { BirthdaySection } from './sections/BirthdaySection';
 import { CirclesSection } from './sections/CirclesSection';
 import { ContactDetailsSection } from './sections/ContactDetailsSection';
 import { ContactIntervalSection } from './sections/ContactIntervalSection';
-import { HowMetSection } from './sections/HowMetSection';
+import { createTextSection } from './sections/createTextSection';
 import { createBlankImportantDate, ImportantDatesSection } from './sections/ImportantDatesSection';
 import { InterestsSection } from './sections/InterestsSection';
 import { LocationSection } from './sections/LocationSection';
-import { NotesSection } from './sections/NotesSection';
 import type { SectionProps } from './sections/sectionProps';
 import { SizesSection } from './sections/SizesSection';
 
@@ -93,7 +93,11 @@ export const EDITOR_SECTIONS: readonly EditorSection[] = [
     title: 'How we met',
     icon: Sparkles,
     tint: 'yellow',
-    Fields: HowMetSection,
+    Fields: createTextSection('howMet', {
+      label: 'How we met',
+      placeholder: 'Where, when, and who introduced you',
+      characterLimit: PERSON_LIMITS.howMetLength,
+    }),
     fieldNames: ['howMet'],
   },
   {
@@ -127,7 +131,11 @@ export const EDITOR_SECTIONS: readonly EditorSection[] = [
     title: 'Notes',
     icon: NotebookPen,
     tint: 'yellow',
-    Fields: NotesSection,
+    Fields: createTextSection('notes', {
+      label: 'Notes',
+      placeholder: 'Anything you don’t want to forget',
+      characterLimit: PERSON_LIMITS.notesLength,
+    }),
     fieldNames: ['notes'],
   },
 ];
